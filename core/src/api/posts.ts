@@ -1,0 +1,205 @@
+import * as z from 'zod';
+import {
+  acknowledged,
+  id,
+  idParams,
+  latitude,
+  line,
+  longitude,
+  pageOf,
+  pageQuery,
+  paragraph,
+  queryFlag,
+  queryNumber,
+  radiusKm,
+  refusal,
+  timestamp,
+  wholeNumber,
+} from '../fields';
+import type { ErrorCode } from '../errors';
+import { LIMITS } from '../limits';
+import { CATEGORIES, isOffer, POST_STATUSES, POST_TYPES, type PostType } from '../vocabulary';
+import { personSchema } from './accounts';
+import type { RouteTable } from './route';
+
+export const postSchema = z.object({
+  id: z.string(),
+  ownerId: z.string(),
+  owner: personSchema,
+  type: z.enum(POST_TYPES),
+  title: z.string(),
+  description: z.string(),
+  category: z.enum(CATEGORIES),
+  photoKeys: z.array(z.string()),
+  /** A blurred stand-in for the first photo while it loads, in base64. */
+  thumbhash: z.string().nullable(),
+  approxLat: z.number(),
+  approxLng: z.number(),
+  geohash5: z.string(),
+  /** Rounded up to 0.5; anything below 1 reads "<1 km". */
+  distanceKm: z.number(),
+  wantsInExchange: z.string().nullable(),
+  maxLendDays: z.number().nullable(),
+  groupId: z.string().nullable(),
+  status: z.enum(POST_STATUSES),
+  /** Like `pickupAt`, known only to the owner and the chosen person. It stays once done. */
+  reservedForId: z.string().nullable(),
+  pickupAt: timestamp.nullable(),
+  expired: z.boolean(),
+  createdAt: timestamp,
+  expiresAt: timestamp,
+});
+export type Post = z.infer<typeof postSchema>;
+
+export const myPostSchema = postSchema.extend({ replyCount: z.number() });
+export type MyPost = z.infer<typeof myPostSchema>;
+
+/** The tabs of My posts. Lent posts count as reserved, hidden ones as done. */
+export const POST_SHELVES = ['active', 'reserved', 'done', 'expired'] as const;
+export type PostShelf = (typeof POST_SHELVES)[number];
+
+export const keywordsField = line(LIMITS.keywords, 'keywords_too_long');
+
+export const postFields = z.object({
+  title: line(LIMITS.title, 'title_length'),
+  description: paragraph(LIMITS.description, 'description_length').optional(),
+  category: z.enum(CATEGORIES).optional(),
+  photoKeys: z
+    .array(id)
+    .max(LIMITS.photosPerPost, refusal('too_many_photos'))
+    .overwrite(keys => [...new Set(keys)])
+    .optional(),
+  lat: latitude.optional(),
+  lng: longitude.optional(),
+  wantsInExchange: line(LIMITS.wantsInExchange, 'exchange_length').nullish(),
+  maxLendDays: wholeNumber(LIMITS.lendDays, 'lend_days_range').nullish(),
+});
+
+interface TypedPost {
+  type: PostType;
+  photoKeys?: readonly string[];
+  wantsInExchange?: string | null;
+  maxLendDays?: number | null;
+}
+
+/** What a post of its type still lacks. */
+export function missingForType(post: TypedPost): { field: string; code: ErrorCode }[] {
+  const needs = [
+    {
+      field: 'photoKeys',
+      code: 'photo_required',
+      lacks: isOffer(post.type) && !post.photoKeys?.length,
+    },
+    {
+      field: 'wantsInExchange',
+      code: 'exchange_length',
+      lacks: post.type === 'swap' && !post.wantsInExchange,
+    },
+    {
+      field: 'maxLendDays',
+      code: 'lend_days_range',
+      lacks: post.type === 'lend' && !post.maxLendDays,
+    },
+  ] as const;
+  return needs.filter(need => need.lacks);
+}
+
+const hasWholePlace = (body: { lat?: number; lng?: number }): boolean =>
+  (body.lat === undefined) === (body.lng === undefined);
+const halfPlace = { ...refusal('place_invalid'), path: ['lat'] };
+
+export const newPostSchema = postFields
+  .extend({
+    id: id.optional(),
+    type: z.enum(POST_TYPES),
+    groupId: id.nullish(),
+    /** For a Wanted post: a search alert saved with it. A refused alert never loses the post. */
+    alert: z.object({ keywords: z.string().max(4000), radiusKm: radiusKm.optional() }).optional(),
+  })
+  .refine(hasWholePlace, halfPlace)
+  .superRefine((post, context) => {
+    for (const { field, code } of missingForType(post)) {
+      context.addIssue({ code: 'custom', path: [field], message: code });
+    }
+  });
+export type NewPost = z.input<typeof newPostSchema>;
+
+export const feedQuerySchema = pageQuery.extend({
+  geohash5: z
+    .string()
+    .toLowerCase()
+    .regex(/^[0-9b-hjkmnp-z]{5}$/)
+    .optional(),
+  radiusKm: queryNumber(radiusKm).optional(),
+  q: keywordsField.optional(),
+  type: z.enum(POST_TYPES).optional(),
+  category: z.enum(CATEGORIES).optional(),
+  /** Lists the loose matches of `q` in place of the others. */
+  loose: queryFlag.optional(),
+});
+
+export const postRoutes = {
+  feed: {
+    method: 'GET',
+    path: '/feed',
+    access: 'neighbour',
+    summary: 'Active posts within the radius, newest first',
+    query: feedQuerySchema,
+    response: pageOf(postSchema),
+  },
+  createPost: {
+    method: 'POST',
+    path: '/posts',
+    access: 'neighbour',
+    summary: 'Publish a post; its place defaults to home',
+    body: newPostSchema,
+    response: postSchema.extend({
+      /** The error code, if the post's alert could not be saved. */
+      alertRefusal: z.string().optional(),
+    }),
+  },
+  getPost: {
+    method: 'GET',
+    path: '/posts/:id',
+    access: 'neighbour',
+    summary: 'One post',
+    params: idParams,
+    response: postSchema,
+  },
+  updatePost: {
+    method: 'PATCH',
+    path: '/posts/:id',
+    access: 'neighbour',
+    summary: 'Edit my post; type and audience are fixed',
+    params: idParams,
+    body: postFields
+      .partial()
+      .extend({ type: z.enum(POST_TYPES).optional(), groupId: id.nullish() })
+      .refine(hasWholePlace, halfPlace),
+    response: postSchema,
+  },
+  deletePost: {
+    method: 'DELETE',
+    path: '/posts/:id',
+    access: 'neighbour',
+    summary: 'Delete my post',
+    params: idParams,
+    response: acknowledged,
+  },
+  renewPost: {
+    method: 'POST',
+    path: '/posts/:id/renew',
+    access: 'neighbour',
+    summary: 'Give my post another 30 days',
+    params: idParams,
+    response: postSchema,
+  },
+  myPosts: {
+    method: 'GET',
+    path: '/me/posts',
+    access: 'neighbour',
+    summary: 'My posts, newest first',
+    query: pageQuery.extend({ shelf: z.enum(POST_SHELVES).optional() }),
+    response: pageOf(myPostSchema),
+  },
+} as const satisfies RouteTable;

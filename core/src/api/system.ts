@@ -1,0 +1,18 @@
+import * as z from 'zod';
+import type { RouteTable } from './route';
+
+export const systemRoutes = {
+  health: {
+    method: 'GET',
+    path: '/health',
+    access: 'public',
+    summary: 'Whether server and database answer',
+    response: z.object({ ok: z.literal(true), service: z.literal('giveaway') }),
+  },
+  openApi: {
+    method: 'GET',
+    path: '/openapi.json',
+    access: 'public',
+    summary: 'This reference',
+  },
+} as const satisfies RouteTable;

@@ -1,0 +1,3 @@
+import type { ErrorTable } from './table';
+
+export const chatErrors = {} as const satisfies ErrorTable;
