@@ -1,0 +1,6 @@
+export { isFiller, isOnlyFiller } from './filler';
+export { fold, mergeUmlauts, spellingOf, wordsOf } from './fold';
+export { englishSingulars, germanSingulars } from './plurals';
+export { looksLikePrice } from './price';
+export { allThings, LONGEST_NAME, thingNamed, type Thing } from './things';
+export { guessCategory, suggestKeywords } from './title';

@@ -1,0 +1,49 @@
+type Rule = readonly [ending: string, replacement: string];
+
+const ENGLISH: readonly Rule[] = [
+  ['s', ''],
+  ['es', ''],
+  ['ies', 'y'],
+  ['ves', 'f'],
+  ['ves', 'fe'],
+  ['men', 'man'],
+  ['mice', 'mouse'],
+  ['feet', 'foot'],
+  ['teeth', 'tooth'],
+  ['children', 'child'],
+];
+
+// Umlauts are folded away by now, so "Bücher" only has to lose its ending.
+const GERMAN: readonly Rule[] = [
+  ['n', ''],
+  ['e', ''],
+  ['en', ''],
+  ['er', ''],
+  ['ern', ''],
+  ['s', ''],
+  ['es', ''],
+  ['sse', 's'],
+  ['ien', 'ium'],
+];
+
+const SHORTEST_SINGULAR = 2;
+
+function apply(rules: readonly Rule[], word: string): string[] {
+  return rules
+    .filter(([ending]) => word.endsWith(ending))
+    .map(([ending, replacement]) => word.slice(0, -ending.length) + replacement)
+    .filter(singular => singular.length >= SHORTEST_SINGULAR);
+}
+
+/** What a spelling could be the English plural of. The caller knows which of them are words. */
+export function englishSingulars(word: string): string[] {
+  if (word.endsWith('ss')) return [];
+  // "Boxes" loses "es", but "planes" is no plural of "plan".
+  const takesEs = /(?:[sxzo]|[cs]h)es$/.test(word);
+  return apply(takesEs ? ENGLISH : ENGLISH.filter(([ending]) => ending !== 'es'), word);
+}
+
+/** What a spelling could be the German plural or inflected form of. */
+export function germanSingulars(word: string): string[] {
+  return apply(GERMAN, word).filter(singular => singular.length > SHORTEST_SINGULAR);
+}

@@ -1,0 +1,73 @@
+import { describe, expect, it } from 'vitest';
+import {
+  allThings,
+  guessCategory,
+  isOnlyFiller,
+  LONGEST_NAME,
+  looksLikePrice,
+  spellingOf,
+  suggestKeywords,
+} from '../../src/words';
+
+describe('the lexicon', () => {
+  it('names at least 400 different things in both languages', () => {
+    const things = allThings();
+    expect(things.length).toBeGreaterThanOrEqual(400);
+    expect(new Set(things.map(thing => thing.id)).size).toBe(things.length);
+    expect(things.filter(thing => !thing.english.length || !thing.german.length)).toEqual([]);
+  });
+
+  it('holds no name with more words than look-ups try', () => {
+    const names = allThings().flatMap(thing => [...thing.english, ...thing.german]);
+    expect(names.filter(name => name.split(/[ -]/).length > LONGEST_NAME)).toEqual([]);
+  });
+});
+
+it.each([
+  ['Kühlschrank', 'KUEHLSCHRANK'],
+  ['Kühlschrank', 'Ku\u0308hlschrank'],
+  ['Fußball', 'fussball'],
+  ['Hair-dryer', 'hair dryer'],
+  ['Kid’s', 'kids'],
+])('spells %s like %s', (one, other) => {
+  expect(spellingOf(one)).toBe(spellingOf(other));
+});
+
+it.each([
+  ['Kids bike', 'bikes'],
+  ['Four dining chairs', 'furniture'],
+  ['Desk with lamp', 'furniture'],
+  ['Desk lamp', 'household'],
+  ['Massivholzregal', 'furniture'],
+  ['Fahrradklingel', 'bikes'],
+  ['Girls winter coat', 'kids'],
+  ['Gartenstühle', 'garden'],
+  ['Thingamajig', 'other'],
+  ['', 'other'],
+])('files "%s" under %s', (title, category) => {
+  expect(guessCategory(title)).toBe(category);
+});
+
+it.each([
+  ['Looking for a bike for my son', ['bike']],
+  ['Suche Kinderfahrrad', ['Kinderfahrrad']],
+  ['WANTED: old washing machine, any condition', ['washing', 'machine']],
+  ['Suche für meine Tochter einen Schreibtisch', ['Schreibtisch']],
+  ['Does anyone have a hand blender?', ['hand', 'blender']],
+  ['Need a theremin please', ['theremin']],
+  ['Looking for anything', []],
+])('draws keywords from "%s"', (title, keywords) => {
+  expect(suggestKeywords(title)).toEqual(keywords);
+});
+
+it('tells filler and punctuation from keywords', () => {
+  expect(['', ' ?! ', 'looking for a', 'Suche bitte'].filter(isOnlyFiller)).toHaveLength(4);
+  expect(['a bike', 'c++', '自行车', 'hat'].filter(isOnlyFiller)).toEqual([]);
+});
+
+it('notices prices, but not sizes or things that are free', () => {
+  const prices = ['Sofa £20', '15 Euro', '12,50€', '30 VB', 'Bike for sale', '$ 5', '20,-'];
+  expect(prices.filter(looksLikePrice)).toEqual(prices);
+  const free = ['20 inch bike', '0 €', '3 Europaletten', 'Not for sale', '5 pounds of apples'];
+  expect(free.filter(looksLikePrice)).toEqual([]);
+});
