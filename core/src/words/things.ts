@@ -1,4 +1,4 @@
-import type { Category } from '../index';
+import type { Category } from '../vocabulary';
 import { spellingOf } from './fold';
 import { books, clothing, electronics, kids } from './lexicon/belongings';
 import { food, furniture, household, kitchen } from './lexicon/home';

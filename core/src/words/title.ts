@@ -1,4 +1,4 @@
-import type { Category } from '../index';
+import type { Category } from '../vocabulary';
 import { isFiller, isVague, startsAside } from './filler';
 import { spellingOf, wordsOf } from './fold';
 import { LONGEST_NAME, thingNamed, type Thing } from './things';
