@@ -1,0 +1,43 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StatusBar, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ConfirmHost } from './components/confirm';
+import { ToastHost } from './components/toast';
+import { useLanguage } from './libs/i18n';
+import { useColors, useScheme } from './libs/theme';
+import { SessionGate } from './navigation/SessionGate';
+import { queryClient } from './services/api';
+import { useConnectionWatch } from './services/api/useConnectionWatch';
+import { applyAppearance, hideSplash } from './services/device.service';
+import { restoreSession } from './services/session.service';
+import { useSettings } from './stores/settings.store';
+
+export function App(): ReactElement {
+  const [restored, setRestored] = useState(false);
+  const theme = useSettings(settings => settings.theme);
+  const language = useLanguage();
+  useConnectionWatch();
+
+  useEffect(() => applyAppearance(theme, language), [theme, language]);
+
+  useEffect(() => {
+    void restoreSession().finally(() => {
+      setRestored(true);
+      hideSplash();
+    });
+  }, []);
+
+  return (
+    <SafeAreaProvider>
+      <QueryClientProvider client={queryClient}>
+        <StatusBar barStyle={useScheme() === 'dark' ? 'light-content' : 'dark-content'} />
+        <View style={{ flex: 1, backgroundColor: useColors().page }}>
+          {restored && <SessionGate />}
+        </View>
+        <ConfirmHost />
+        <ToastHost />
+      </QueryClientProvider>
+    </SafeAreaProvider>
+  );
+}

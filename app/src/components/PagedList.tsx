@@ -1,0 +1,87 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useT } from '../libs/i18n';
+import { readable, size, space } from '../libs/theme';
+import type { Paged } from '../services/api/hooks';
+import { Button } from './Button';
+import { InlineError } from './InlineError';
+import { ErrorState, Loading } from './States';
+
+export interface PagedListProps<Item> {
+  list: Paged<Item>;
+  renderItem: (item: Item) => ReactElement;
+  empty: ReactNode;
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** Needed for items without an `id`. */
+  keyOf?: (item: Item) => string;
+  /** Makes it a grid, whose cells bring their own padding. */
+  columns?: number;
+}
+
+function ownId(item: object, index: number): string {
+  return String('id' in item ? item.id : index);
+}
+
+/** A list with endless scroll, pull to refresh, and its loading, empty and error states. */
+export function PagedList<Item extends object>(props: PagedListProps<Item>): ReactElement {
+  const { list, renderItem, empty, header, footer, keyOf = ownId, columns } = props;
+  const t = useT();
+  const [refreshing, setRefreshing] = useState(false);
+
+  function refresh(): void {
+    setRefreshing(true);
+    void list.refetch().finally(() => setRefreshing(false));
+  }
+
+  function placeholder(): ReactNode {
+    if (list.isPending) return <Loading />;
+    return list.error ? <ErrorState error={list.error} onRetry={list.refetch} /> : empty;
+  }
+
+  return (
+    <View style={columns ? styles.grid : styles.list}>
+      <FlashList
+        key={columns}
+        data={list.items}
+        numColumns={columns}
+        keyExtractor={keyOf}
+        renderItem={({ item }) =>
+          columns ? renderItem(item) : <View style={styles.row}>{renderItem(item)}</View>
+        }
+        // New posts arrive at the top and must be seen, not scrolled past.
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={list.loadMore}
+        onEndReachedThreshold={1}
+        refreshing={refreshing}
+        onRefresh={refresh}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={header ? <View style={styles.edge}>{header}</View> : null}
+        ListEmptyComponent={<>{placeholder()}</>}
+        ListFooterComponent={
+          <View style={styles.edge}>
+            {list.isFetchingNextPage && <Loading />}
+            {list.isFetchNextPageError && (
+              <>
+                <InlineError error={list.error} />
+                <Button variant="text" label={t('common.retry')} onPress={list.loadMore} />
+              </>
+            )}
+            {footer}
+          </View>
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { ...readable, flex: 1 },
+  grid: { ...readable, flex: 1, maxWidth: size.wide },
+  content: { paddingHorizontal: space.sm, paddingTop: space.xs, paddingBottom: 72 },
+  row: { paddingHorizontal: space.sm, paddingVertical: 6 },
+  edge: { padding: space.sm, gap: space.md },
+});

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { create } from 'zustand';
+import { useT } from '../libs/i18n';
+import { Button } from './Button';
+import type { Question } from './confirm';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+const useOpenQuestion = create<(Question & { resolve: (agreed: boolean) => void }) | null>(
+  () => null,
+);
+
+function answer(agreed: boolean): void {
+  useOpenQuestion.getState()?.resolve(agreed);
+  useOpenQuestion.setState(null, true);
+}
+
+export function confirm(question: Question): Promise<boolean> {
+  answer(false);
+  return new Promise(resolve => useOpenQuestion.setState({ ...question, resolve }, true));
+}
+
+export function ConfirmHost(): ReactElement | null {
+  const t = useT();
+  const question = useOpenQuestion();
+  if (!question) return null;
+  const { title, message, confirmLabel, cancelLabel = t('common.cancel'), destructive } = question;
+  return (
+    <Sheet
+      visible
+      title={title}
+      onClose={() => answer(false)}
+      footer={
+        <>
+          <Button
+            label={confirmLabel}
+            variant={destructive ? 'danger' : 'primary'}
+            onPress={() => answer(true)}
+          />
+          <Button label={cancelLabel} variant="outline" onPress={() => answer(false)} />
+        </>
+      }
+    >
+      {!!message && <Text>{message}</Text>}
+    </Sheet>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ApiError } from '@giveaway/core';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { confirm } from '../../components/confirm';
+import { api } from '../../services/api';
+import { countUnsent, forgetAccount } from '../../services/session.service';
+import { t } from '../i18n';
+
+function mayLoseUnsent(count: number): Promise<boolean> {
+  return confirm({
+    title: t('common.signOut.question'),
+    message: t('common.signOut.unsent', { count }),
+    confirmLabel: t('common.signOut.anyway'),
+    destructive: true,
+  });
+}
+
+/** Warns about unsent items, ends the session on the server and wipes the device. */
+export function useSignOut(
+  route: 'signOut' | 'signOutEverywhere' = 'signOut',
+): UseMutationResult<void, ApiError, void> {
+  return useMutation({
+    async mutationFn() {
+      const unsent = countUnsent();
+      if (unsent > 0 && !(await mayLoseUnsent(unsent))) return;
+      await api(route);
+      await forgetAccount();
+    },
+  });
+}

@@ -1,0 +1,41 @@
+import { account } from './account';
+import { chat } from './chat';
+import { common } from './common';
+import { groups } from './groups';
+import { handover } from './handover';
+import { home } from './home';
+import { loans } from './loans';
+import { map } from './map';
+import { moderation } from './moderation';
+import { myPosts } from './myPosts';
+import { notifications } from './notifications';
+import { places } from './places';
+import { post } from './post';
+import { posting } from './posting';
+import { profile } from './profile';
+import { safety } from './safety';
+import { settings } from './settings';
+import { swaps } from './swaps';
+import { wanted } from './wanted';
+
+export const features = {
+  common,
+  account,
+  home,
+  posting,
+  post,
+  myPosts,
+  chat,
+  handover,
+  profile,
+  notifications,
+  wanted,
+  swaps,
+  loans,
+  groups,
+  map,
+  places,
+  safety,
+  moderation,
+  settings,
+};

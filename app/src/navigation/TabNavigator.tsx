@@ -1,0 +1,29 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useMe } from '../stores/session.store';
+import { lazyScreen } from './lazyScreen';
+import { TabBar } from './TabBar';
+import type { TabParams } from './types';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const Home = lazyScreen(() => import('../screens/Home/HomeScreen'));
+const NearbyMap = lazyScreen(() => import('../screens/Map/MapScreen'));
+const Chats = lazyScreen(() => import('../screens/Chats/ChatsScreen'));
+const Groups = lazyScreen(() => import('../screens/Groups/GroupsScreen'));
+const Profile = lazyScreen(() => import('../screens/Profile/ProfileScreen'));
+const Moderation = lazyScreen(() => import('../screens/Moderation/ModerationScreen'));
+
+export function TabNavigator(): ReactElement {
+  const { role } = useMe();
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
+      <Tab.Screen name="Home" component={Home} />
+      <Tab.Screen name="Map" component={NearbyMap} />
+      <Tab.Screen name="Chats" component={Chats} />
+      <Tab.Screen name="Groups" component={Groups} />
+      <Tab.Screen name="Profile" component={Profile} />
+      {role === 'moderator' && <Tab.Screen name="Moderation" component={Moderation} />}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,42 @@
+import { Component, lazy, Suspense, type ComponentType, type ReactNode } from 'react';
+import { EmptyState, Loading, Screen } from '../components';
+import { t } from '../libs/i18n';
+import { recoverFromCrash } from '../services/device.service';
+import type { ScreenRoute } from './define';
+
+/** Keeps a screen that fails to load or draw from taking the app with it. */
+class ScreenBoundary extends Component<{ children: ReactNode }, { failed: boolean }> {
+  override state = { failed: false };
+
+  static getDerivedStateFromError(): { failed: boolean } {
+    return { failed: true };
+  }
+
+  override render(): ReactNode {
+    if (!this.state.failed) return this.props.children;
+    const retry = (): void => recoverFromCrash(() => this.setState({ failed: false }));
+    return (
+      <Screen title={t('common.appName')}>
+        <EmptyState
+          icon="alert-circle-outline"
+          title={t('common.crashTitle')}
+          hint={t('common.crashHint')}
+          action={{ label: t('common.retry'), onPress: retry }}
+        />
+      </Screen>
+    );
+  }
+}
+
+export function lazyScreen(load: ScreenRoute['load']): ComponentType<object> {
+  const Loaded = lazy(load as () => Promise<{ default: ComponentType<object> }>);
+  return function LazyScreen(props) {
+    return (
+      <ScreenBoundary>
+        <Suspense fallback={<Loading />}>
+          <Loaded {...props} />
+        </Suspense>
+      </ScreenBoundary>
+    );
+  };
+}

@@ -1,0 +1,52 @@
+import { chatsRoutes, type ChatsParams } from '../screens/Chats/routes';
+import { groupsRoutes, type GroupsParams } from '../screens/Groups/routes';
+import { handoverRoutes, type HandoverParams } from '../screens/Handover/routes';
+import { inboxRoutes, type InboxParams } from '../screens/Inbox/routes';
+import { loansRoutes, type LoansParams } from '../screens/Loans/routes';
+import { mapRoutes, type MapParams } from '../screens/Map/routes';
+import { moderationRoutes, type ModerationParams } from '../screens/Moderation/routes';
+import { myPostsRoutes, type MyPostsParams } from '../screens/MyPosts/routes';
+import { placesRoutes, type PlacesParams } from '../screens/Places/routes';
+import { postDetailRoutes, type PostDetailParams } from '../screens/PostDetail/routes';
+import { postingRoutes, type PostingParams } from '../screens/Posting/routes';
+import { profileRoutes, type ProfileParams } from '../screens/Profile/routes';
+import { safetyRoutes, type SafetyParams } from '../screens/Safety/routes';
+import { settingsRoutes, type SettingsParams } from '../screens/Settings/routes';
+import { swapsRoutes, type SwapsParams } from '../screens/Swaps/routes';
+import { wantedRoutes, type WantedParams } from '../screens/Wanted/routes';
+
+export type FeatureParams = PostingParams &
+  PostDetailParams &
+  MyPostsParams &
+  ChatsParams &
+  HandoverParams &
+  ProfileParams &
+  InboxParams &
+  WantedParams &
+  SwapsParams &
+  LoansParams &
+  GroupsParams &
+  MapParams &
+  PlacesParams &
+  SafetyParams &
+  ModerationParams &
+  SettingsParams;
+
+export const featureRoutes = {
+  ...postingRoutes,
+  ...postDetailRoutes,
+  ...myPostsRoutes,
+  ...chatsRoutes,
+  ...handoverRoutes,
+  ...profileRoutes,
+  ...inboxRoutes,
+  ...wantedRoutes,
+  ...swapsRoutes,
+  ...loansRoutes,
+  ...groupsRoutes,
+  ...mapRoutes,
+  ...placesRoutes,
+  ...safetyRoutes,
+  ...moderationRoutes,
+  ...settingsRoutes,
+};

@@ -1,0 +1,7 @@
+import type { FeatureRoutes } from '../../navigation/define';
+
+export type ChatsParams = {
+  Chat: { conversationId: string };
+};
+
+export const chatsRoutes: FeatureRoutes<ChatsParams> = {};

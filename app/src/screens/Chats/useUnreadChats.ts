@@ -1,0 +1,3 @@
+export function useUnreadChats(): number {
+  return 0;
+}

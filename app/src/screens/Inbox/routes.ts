@@ -1,0 +1,7 @@
+import type { FeatureRoutes } from '../../navigation/define';
+
+export type InboxParams = {
+  Inbox: undefined;
+};
+
+export const inboxRoutes: FeatureRoutes<InboxParams> = {};

@@ -1,0 +1,5 @@
+import type { FeatureRoutes } from '../../navigation/define';
+
+export type MapParams = Record<never, never>;
+
+export const mapRoutes: FeatureRoutes<MapParams> = {};

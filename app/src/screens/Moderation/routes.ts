@@ -1,0 +1,5 @@
+import type { FeatureRoutes } from '../../navigation/define';
+
+export type ModerationParams = Record<never, never>;
+
+export const moderationRoutes: FeatureRoutes<ModerationParams> = {};

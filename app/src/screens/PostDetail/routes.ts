@@ -1,0 +1,7 @@
+import type { FeatureRoutes } from '../../navigation/define';
+
+export type PostDetailParams = {
+  PostDetail: { postId: string };
+};
+
+export const postDetailRoutes: FeatureRoutes<PostDetailParams> = {};

@@ -1,0 +1,3 @@
+export function OutboxBanner(): null {
+  return null;
+}

@@ -1,0 +1,7 @@
+import type { FeatureRoutes } from '../../navigation/define';
+
+export type ProfileParams = {
+  PublicProfile: { userId: string };
+};
+
+export const profileRoutes: FeatureRoutes<ProfileParams> = {};

@@ -1,0 +1,9 @@
+import type { FeatureRoutes } from '../../navigation/define';
+
+export type WantedParams = {
+  CreateWanted: { title?: string } | undefined;
+  Alerts: undefined;
+  Matches: undefined;
+};
+
+export const wantedRoutes: FeatureRoutes<WantedParams> = {};

@@ -1,0 +1,3 @@
+export function ProviderButtons(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+import type { LinkingOptions } from '@react-navigation/native';
+
+/** The address bar keeps a link through sign-in, and the navigator reads it from there. */
+export const linkSource: Omit<LinkingOptions<object>, 'config'> = { prefixes: [] };

@@ -1,0 +1,74 @@
+import type { Me, Session } from '@giveaway/core';
+import { useSession } from '../stores/session.store';
+import { useSettings } from '../stores/settings.store';
+import { openCache } from './api/cache';
+import { api, type Input } from './api/client';
+import { forgetToken, loadToken, saveToken } from './token.service';
+
+/** Something that a feature keeps on the device for an account. */
+export interface AccountData {
+  /** How many items sign-out would lose. */
+  unsent?: () => number;
+  wipe: (accountId: string) => unknown;
+}
+
+const accountData = new Set<AccountData>();
+let closeCache: (() => Promise<void>) | undefined;
+let leaving: Promise<unknown> = Promise.resolve();
+
+/**
+ * `wipe` runs when the person signs out. When the server ends a session it does not, so that
+ * unsent items wait for the same account to return.
+ */
+export function registerAccountData(data: AccountData): () => void {
+  accountData.add(data);
+  return () => void accountData.delete(data);
+}
+
+export function countUnsent(): number {
+  return [...accountData].reduce((sum, data) => sum + (data.unsent?.() ?? 0), 0);
+}
+
+useSession.subscribe(({ me }, before) => {
+  if (before.me && !me) leaving = Promise.allSettled([closeCache?.(), forgetToken()]);
+});
+
+async function enter(me: Me): Promise<void> {
+  closeCache = await openCache(me.id);
+  useSession.setState({ me, endedBy: null });
+}
+
+/** Loads what the device remembers. It asks the server only where a cookie might be all there is. */
+export async function restoreSession(): Promise<void> {
+  const [, , mayBeSignedIn] = await Promise.all([
+    useSettings.persist.rehydrate(),
+    useSession.persist.rehydrate(),
+    loadToken().catch(() => false),
+  ]);
+  const me = useSession.getState().me ?? (mayBeSignedIn && (await api('getMe').catch(() => null)));
+  if (me) await enter(me);
+}
+
+export async function startSession({ token, user }: Session): Promise<void> {
+  await leaving;
+  await saveToken(token);
+  await enter(user);
+}
+
+export function setMe(me: Me): void {
+  if (useSession.getState().me?.id === me.id) useSession.setState({ me });
+}
+
+export async function updateMe(body: Input<'updateMe'>['body']): Promise<Me> {
+  const me = await api('updateMe', { body });
+  setMe(me);
+  return me;
+}
+
+/** Removes the account from this device, once the server has ended its session. */
+export async function forgetAccount(): Promise<void> {
+  const { me } = useSession.getState();
+  if (me) await Promise.allSettled([...accountData].map(async data => data.wipe(me.id)));
+  useSession.setState({ me: null, endedBy: null });
+  await leaving;
+}

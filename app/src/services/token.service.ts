@@ -1,0 +1,32 @@
+import * as Keychain from 'react-native-keychain';
+
+const service = 'giveaway.session';
+let token: string | null = null;
+
+/** Resolves to whether there may be a session. */
+export async function loadToken(): Promise<boolean> {
+  const stored = await Keychain.getGenericPassword({ service });
+  token = stored ? stored.password : null;
+  return token !== null;
+}
+
+export async function saveToken(value: string): Promise<void> {
+  await Keychain.setGenericPassword('session', value, {
+    service,
+    // Queued posts are sent in the background, while the phone may be locked.
+    accessible: Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  });
+  token = value;
+}
+
+export async function forgetToken(): Promise<void> {
+  token = null;
+  await Keychain.resetGenericPassword({ service });
+}
+
+export function authHeaders(): Record<string, string> {
+  return token ? { Authorization: `Bearer ${token}` } : {};
+}
+
+/** The keychain is the token's only home: the server's cookie must not be kept beside it. */
+export const credentials: RequestCredentials = 'omit';

@@ -1,0 +1,20 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+export interface Settings {
+  theme: 'system' | 'light' | 'dark';
+  language: 'system' | 'en' | 'de';
+  /** Replaces the address that the app was built with. */
+  serverUrl: string | null;
+}
+
+/** Choices that belong to the device and outlive a sign-out. Change them with `setState`. */
+export const useSettings = create<Settings>()(
+  persist((): Settings => ({ theme: 'system', language: 'system', serverUrl: null }), {
+    name: 'settings',
+    version: 1,
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  }),
+);
