@@ -24,7 +24,8 @@ export function fold(text: string): string {
 
 /** Makes a folded word the same whether its umlaut was typed as "ü", "ue" or "u". */
 export function mergeUmlauts(folded: string): string {
-  return folded.replace(/([aou])e+(?!s?$)/g, '$1');
+  const tooShortToTell = /^.[aou]es?$/.test(folded);
+  return tooShortToTell ? folded : folded.replace(/([aou])e+/g, '$1');
 }
 
 /** The one spelling by which a word or phrase is looked up: "Hair-Dryer" is "hairdryer". */

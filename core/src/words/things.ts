@@ -3,7 +3,7 @@ import { spellingOf } from './fold';
 import { books, clothing, electronics, kids } from './lexicon/belongings';
 import { food, furniture, household, kitchen } from './lexicon/home';
 import { bikes, garden, other, sports, tools } from './lexicon/outdoors';
-import { englishSingulars, germanSingulars } from './plurals';
+import { lookUp } from './plurals';
 
 /** A household thing. Its first English name identifies it. */
 export interface Thing {
@@ -62,7 +62,5 @@ function indexByName(): Map<string, Thing> {
 
 /** The thing that a spelling (see `spellingOf`) names, in the singular or plural. */
 export function thingNamed(spelling: string): Thing | undefined {
-  const names = (thingsByName ??= indexByName());
-  const forms = [spelling, ...englishSingulars(spelling), ...germanSingulars(spelling)];
-  return forms.map(form => names.get(form)).find(Boolean);
+  return lookUp((thingsByName ??= indexByName()), spelling);
 }

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import {
   allThings,
@@ -70,4 +71,15 @@ it('notices prices, but not sizes or things that are free', () => {
   expect(prices.filter(looksLikePrice)).toEqual(prices);
   const free = ['20 inch bike', '0 €', '3 Europaletten', 'Not for sale', '5 pounds of apples'];
   expect(free.filter(looksLikePrice)).toEqual([]);
+});
+
+it('files at least 85% of titles that the lexicon was not written from', () => {
+  const file = readFileSync(new URL('unseen-titles.tsv', import.meta.url), 'utf8');
+  const rows = file
+    .trim()
+    .split('\n')
+    .slice(1)
+    .map(row => row.split('\t'));
+  const right = rows.filter(([title, category]) => guessCategory(title) === category);
+  expect(right.length / rows.length).toBeGreaterThanOrEqual(0.85);
 });
