@@ -39,6 +39,7 @@ const SHIFTS: readonly { word: RegExp; from: readonly Category[]; to: Category }
     to: 'kids',
   },
 ];
+const CONTAINER_OF = /\b(?:bag|box|jar|tin|bottle|crate|basket|bucket)(?:e?s)? of\b/i;
 const CHILDRENS_WHEN_SAID: readonly Category[] = ['clothing', 'furniture', 'household', 'other'];
 
 let hints: Map<string, Category> | undefined;
@@ -60,14 +61,19 @@ function categoryOf(clause: string[]): Category | undefined {
     .map(spellingOf)
     .flatMap(beginningsOf)
     .filter(start => !meansChild(start));
-  return [heads, beginnings]
-    .flatMap(spellings => [...spellings.map(namedBy), ...spellings.map(hintedBy)])
-    .find(Boolean);
+  const words = clause.map(spellingOf).reverse();
+  return [
+    ...heads.map(namedBy),
+    ...words.map(hintedBy),
+    ...beginnings.map(namedBy),
+    ...[...heads, ...beginnings].map(hintedBy),
+  ].find(Boolean);
 }
 
 /** The category that a title most likely belongs to, or `other`. */
 export function guessCategory(title: string): Category {
-  const category = clausesOf(title).map(categoryOf).find(Boolean) ?? 'other';
+  const category =
+    clausesOf(title.replace(CONTAINER_OF, '')).map(categoryOf).find(Boolean) ?? 'other';
   const spellings = wordsOf(title).map(spellingOf);
   if (CHILDRENS_WHEN_SAID.includes(category) && spellings.some(meansChild)) return 'kids';
   const shift = SHIFTS.find(

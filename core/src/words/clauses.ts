@@ -29,7 +29,7 @@ export function clausesOf(title: string): string[][] {
 
 /** What a compound may end in, longest first: "Holzregal" ends in "regal". */
 function endingsOf(spelling: string): string[] {
-  const shortest = spelling.length > 2 * SHORTEST_PART - 1 ? SHORTEST_PART - 1 : SHORTEST_PART;
+  const shortest = spelling.length >= 2 * SHORTEST_PART - 1 ? SHORTEST_PART - 1 : SHORTEST_PART;
   const count = Math.max(0, spelling.length - shortest - 2);
   return Array.from({ length: count }, (_, index) => spelling.slice(index + 3));
 }
@@ -45,7 +45,7 @@ export function beginningsOf(spelling: string): string[] {
  * is: a "bike helmet" is a helmet. The ends of compounds come after whole words.
  */
 export function headsOf(clause: string[]): string[] {
-  const spellings = clause.map(spellingOf);
+  const spellings = clause.flatMap(word => word.split('-')).map(spellingOf);
   const names = spellings.flatMap((_, last) =>
     Array.from({ length: Math.min(LONGEST_NAME, last + 1) }, (_, extra) =>
       spellings.slice(last - extra, last + 1).join(''),

@@ -188,6 +188,13 @@ school bag, satchel = Schulranzen, Ranzen, Schultasche
 school uniform = Schuluniform
 crayon = Buntstift, Wachsmalstift
 kite = Drachen
+lego bricks = Legosteine
+play shop, toy shop = Kaufladen
+baby sleeping bag, grobag = Babyschlafsack
+action figure = Actionfigur, Spielfigur
+muslin = Mulltuch, Spucktuch
+foot muff = Fußsack
+bed guard, bed rail = Bettgitter, Rausfallschutz
 `;
 
 export const books = `

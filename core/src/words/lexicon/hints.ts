@@ -19,8 +19,8 @@ export const HINTS: Partial<Record<Category, string>> = {
     brogue loafer clutch brooch ladies mens womens damen herren mode oberteil kette tuch tracht dirndl`,
   kids: `nerf peppa schleich sylvanian vtech haba ravensburger tonies tiptoi pokemon disney fisher
     jumperoo maxicosi bugaboo stokke pampers monopoly scrabble playdoh train dinosaur puppet nursery
-    teether weaning kindergarten bagger lokomotive`,
-  books: `guide revision annual anthology literature reader volume manual workbook asterix heft band
+    teether bumbo wickel spiel weaning kindergarten bagger lokomotive`,
+  books: `guide revision annual anthology literature reader volume manual workbook asterix heft
     ratgeber literatur lektüre film`,
   bikes: `shimano raleigh puky woom schwalbe cycling derailleur brake bremse schaltung felge`,
   sports: `yoga gym fitness exercise camping hiking fishing climbing swimming rugby boxing pilates
@@ -28,7 +28,7 @@ export const HINTS: Partial<Record<Category, string>> = {
   tools: `makita dewalt ryobi einhell dremel stanley workmate diy bit blade bolt hinge cutter varnish
     grout plaster sealant insulation pipe lock door wood mdf fräse schloss scharnier holz rohr kleber
     dämmung mörtel tür löt`,
-  garden: `flymo gardena weber patio lawn grass hedge bamboo rose bulb trowel shears decking stone slab
+  garden: `flymo gardena weber patio lawn grass hedge bamboo rose bulb trowel cane shears decking stone slab
     sleeper outdoor yucca geranium rasen hecke balkon terrasse beet stein bambus gras`,
   food: `tins tinned canned organic vegan gluten chickpea pea pepper garlic orange peach leek spinach
     mushroom fish chicken pizza sandwich meal drink wine beer oil vinegar salt bio getränk wein bier

@@ -35,7 +35,7 @@ display cabinet, glass cabinet = Vitrine
 filing cabinet, file cabinet = Aktenschrank, Rollcontainer
 shelf, shelving, shelving unit, kallax = Regal
 book shelf, book case = Bücherregal
-tv stand, tv unit, tv cabinet, tv bench = Fernsehtisch, Fernsehschrank, Lowboard
+tv stand, tv unit, tv cabinet, tv bench = Fernsehtisch, Fernsehschrank, Lowboard, TV-Board
 shoe rack, shoe cabinet = Schuhregal, Schuhschrank
 coat rack, coat stand, hat stand = Garderobe, Kleiderständer
 clothes rail, garment rack = Kleiderstange
@@ -121,6 +121,12 @@ detergent, washing powder = Waschmittel
 thermometer = Thermometer
 smoke alarm, smoke detector = Rauchmelder
 door bell = Türklingel
+draught excluder, door snake = Zugluftstopper
+rotary airer, washing line, clothes line = Wäschespinne, Wäscheleine
+clothes pegs, clothes pins = Wäscheklammern
+mattress topper = Topper, Matratzenauflage
+shower head = Duschkopf
+wash basin = Waschbecken
 `;
 
 export const kitchen = `
@@ -207,6 +213,13 @@ spice rack = Gewürzregal
 dish rack, drainer = Abtropfgestell
 tea towel, dish towel = Geschirrtuch
 apron = Schürze
+champagne flute, champagne glass = Sektglas
+knife block = Messerblock
+egg cup = Eierbecher
+egg timer, kitchen timer = Eieruhr, Küchenwecker
+sink = Spüle, Spülbecken
+work top, counter top = Arbeitsplatte
+oven gloves, pot holder = Topflappen
 `;
 
 export const food = `
@@ -267,4 +280,8 @@ coffee, coffee beans, coffee pods = Kaffee, Kaffeebohnen, Kaffeekapseln
 tea, tea bags = Tee, Teebeutel
 juice = Saft
 lemonade, soft drink = Limonade
+chutney, pickle = Chutney
+raspberry = Himbeere
+kefir, kombucha = Kefir
+chocolate bar = Schokoriegel
 `;

@@ -87,6 +87,12 @@ walking poles, hiking poles = Wanderstöcke
 fishing rod = Angel, Angelrute
 climbing harness = Klettergurt
 frisbee = Frisbee
+resistance band = Fitnessband, Theraband
+shin pads, shin guards = Schienbeinschoner
+knee pads = Knieschoner
+stepper = Stepper
+hula hoop = Hula-Hoop
+pull up bar = Klimmzugstange
 `;
 
 export const tools = `
@@ -204,6 +210,10 @@ sun lounger, deck chair, lounger = Sonnenliege, Liegestuhl, Gartenliege
 hammock = Hängematte
 bird house, bird box, bird feeder, bird table = Vogelhaus, Nistkasten, Futterhaus
 pond = Teich
+cold frame = Frühbeet
+hanging basket = Blumenampel
+seed tray, propagator = Anzuchtschale
+garden gnome = Gartenzwerg
 `;
 
 export const other = `
@@ -252,4 +262,7 @@ roof box = Dachbox
 roof rack, roof bars = Dachträger
 perfume = Parfüm
 make up, cosmetics = Schminke, Kosmetik
+dog crate = Hundebox
+printer paper, copy paper = Druckerpapier, Kopierpapier
+snow chains = Schneeketten
 `;
