@@ -18,18 +18,17 @@ export const boundsQuery = z.object({
 
 const tileIndex = queryNumber(z.int().min(0));
 
-export const mapPostSchema = postSchema
-  .pick({
-    id: true,
-    type: true,
-    title: true,
-    category: true,
-    thumbhash: true,
-    approxLat: true,
-    approxLng: true,
-    distanceKm: true,
-  })
-  .extend({ photoKey: z.string().nullable() });
+export const mapPostSchema = postSchema.pick({
+  id: true,
+  type: true,
+  title: true,
+  category: true,
+  photoKeys: true,
+  thumbhash: true,
+  approxLat: true,
+  approxLng: true,
+  distanceKm: true,
+});
 export type MapPost = z.infer<typeof mapPostSchema>;
 
 export const townSchema = z.object({

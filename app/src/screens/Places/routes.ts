@@ -2,6 +2,12 @@ import type { FeatureRoutes } from '../../navigation/define';
 
 export type PlacesParams = {
   PlaceDetail: { placeId: string };
+  SuggestPlace: undefined;
+  EditPlace: { placeId: string };
 };
 
-export const placesRoutes: FeatureRoutes<PlacesParams> = {};
+export const placesRoutes: FeatureRoutes<PlacesParams> = {
+  SuggestPlace: { path: 'suggest-place', load: () => import('./SuggestPlaceScreen') },
+  PlaceDetail: { path: 'places/:placeId', load: () => import('./PlaceDetailScreen') },
+  EditPlace: { path: 'places/:placeId/edit', load: () => import('./EditPlaceScreen') },
+};

@@ -1,0 +1,55 @@
+// Writes what the phone app bundles for its map into generated/. Metro runs this as it starts.
+import { execFileSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { existsSync, mkdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { build } from 'esbuild';
+import { iconPaths } from './icon-paths.mjs';
+
+const appPath = (...parts) => join(import.meta.dirname, '..', ...parts);
+
+/** Drawing takes a while, so tiles are kept for as long as their settings stay the same. */
+function writeTiles() {
+  const { MAP_FILE = '', BUNDLE_MAP_ZOOM } = process.env;
+  const streetsChanged = statSync(MAP_FILE, { throwIfNoEntry: false })?.mtimeMs;
+  const wanted = BUNDLE_MAP_ZOOM ? `${MAP_FILE} ${streetsChanged} ${BUNDLE_MAP_ZOOM}` : 'world';
+  const [tiles, stamp] = ['json', 'stamp'].map(type => appPath(`generated/map-tiles.${type}`));
+  if (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== wanted) {
+    console.log('Drawing the map tiles that the app bundles…');
+    const script = appPath('../server/build/phone-tiles.ts');
+    execFileSync(process.execPath, ['--import', 'tsx', script, tiles], { stdio: 'inherit' });
+    writeFileSync(stamp, wanted);
+  }
+  return createHash('sha256').update(readFileSync(tiles)).digest('hex').slice(0, 16);
+}
+
+async function bundlePage() {
+  const icons = iconPaths(appPath('src'));
+  const iconPlugin = {
+    name: icons.name,
+    setup(bundler) {
+      bundler.onResolve({ filter: /^virtual:/ }, ({ path }) => ({ path, namespace: 'icons' }));
+      bundler.onLoad({ filter: /./, namespace: 'icons' }, ({ path }) => ({
+        contents: icons.load(icons.resolveId(path)),
+      }));
+    },
+  };
+  const { outputFiles } = await build({
+    entryPoints: [appPath('src/components/map/leaflet/page.ts')],
+    outdir: appPath('generated'),
+    bundle: true,
+    minify: true,
+    write: false,
+    target: 'chrome90',
+    loader: { '.png': 'empty' },
+    plugins: [iconPlugin],
+  });
+  const output = type => outputFiles.find(file => file.path.endsWith(type)).text;
+  return `<!doctype html><meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<style>${output('.css')}</style><body><script>${output('.js')}</script>`;
+}
+
+mkdirSync(appPath('generated'), { recursive: true });
+const page = { html: await bundlePage(), tilesVersion: writeTiles() };
+writeFileSync(appPath('generated/map-page.json'), JSON.stringify(page));

@@ -1,0 +1,149 @@
+import { boundsAt, DAY_MS, MAP_MAX_ZOOM, type Point } from '@giveaway/core';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import Maps, { Circle, Marker, UrlTile, type LatLng, type Region } from 'react-native-maps';
+import { size, useColors, useScheme } from '../../libs/theme';
+import { tileFolder } from '../../services/map-tiles.service';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import {
+  AREA_OPACITY,
+  markerLooks,
+  TILE_POINTS,
+  type Camera,
+  type MapMarker,
+  type MapSurfaceProps,
+} from './scene';
+import { tileUrl } from './tileUrl';
+
+const TILE_REFRESH_SECONDS = (7 * DAY_MS) / 1000;
+const MIDDLE = { x: 0.5, y: 0.5 };
+const AREA_ALPHA = Math.round(AREA_OPACITY * 255).toString(16);
+
+const toLatLng = ({ lat, lng }: Point): LatLng => ({ latitude: lat, longitude: lng });
+const toPoint = ({ latitude, longitude }: LatLng): Point => ({ lat: latitude, lng: longitude });
+
+/** The map fits a region into its frame, so a very flat one leaves the zoom to the width. */
+function regionOf({ centre, zoom }: Camera, width: number): Region {
+  const longitudeDelta = Math.min(359, (360 * width) / (TILE_POINTS * 2 ** zoom));
+  return { ...toLatLng(centre), longitudeDelta, latitudeDelta: longitudeDelta / 100 };
+}
+
+export function NativeMap(props: MapSurfaceProps): ReactElement {
+  const [width, setWidth] = useState(0);
+  return (
+    <View
+      aria-label={props.label}
+      accessible={!props.interactive}
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      style={StyleSheet.absoluteFill}
+    >
+      {width > 0 && <MeasuredMap {...props} width={width} />}
+    </View>
+  );
+}
+
+function MeasuredMap(props: MapSurfaceProps & { width: number }): ReactElement {
+  const { camera, markers, area, interactive, onEvent, width } = props;
+  const theme = useScheme();
+  const colors = useColors();
+  const map = useRef<Maps>(null);
+  useEffect(() => map.current?.animateToRegion(regionOf(camera, width), 250), [camera, width]);
+
+  function report(region: Region): void {
+    // Android reports a negative width for a view across ±180°.
+    const degrees = region.longitudeDelta + (region.longitudeDelta < 0 ? 360 : 0);
+    const centre = toPoint(region);
+    const zoom = Math.log2((360 * width) / (TILE_POINTS * degrees));
+    const bounds = boundsAt(centre, region.latitudeDelta, degrees);
+    onEvent({ type: 'moved', viewport: { centre, zoom, bounds } });
+  }
+
+  return (
+    <Maps
+      ref={map}
+      initialRegion={regionOf(camera, width)}
+      // Android hides the vendor's map by type, iOS through `shouldReplaceMapContent` below.
+      mapType={Platform.OS === 'android' ? 'none' : 'standard'}
+      maxZoomLevel={MAP_MAX_ZOOM}
+      scrollEnabled={interactive}
+      zoomEnabled={interactive}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onRegionChangeComplete={report}
+      onPress={({ nativeEvent }) => {
+        if (nativeEvent.action === 'marker-press') return;
+        onEvent({ type: 'pressed', point: toPoint(nativeEvent.coordinate) });
+      }}
+      style={StyleSheet.absoluteFill}
+    >
+      <UrlTile
+        key={theme}
+        urlTemplate={tileUrl(theme)}
+        shouldReplaceMapContent
+        maximumZ={MAP_MAX_ZOOM}
+        tileCachePath={tileFolder(theme)}
+        tileCacheMaxAge={TILE_REFRESH_SECONDS}
+        zIndex={-1}
+      />
+      {area && (
+        <Circle
+          center={toLatLng(area.centre)}
+          radius={area.metres}
+          strokeWidth={2}
+          strokeColor={colors.accentFill}
+          fillColor={colors.accentFill + AREA_ALPHA}
+        />
+      )}
+      {markers.map(marker => (
+        <Marker
+          // Android keeps a picture of a marker, so another look needs another marker.
+          key={`${marker.id}/${marker.content}/${theme}`}
+          coordinate={toLatLng(marker.point)}
+          anchor={MIDDLE}
+          accessibilityLabel={marker.label}
+          onPress={() => onEvent({ type: 'markerPressed', id: marker.id })}
+        >
+          <MarkerFace {...marker} />
+        </Marker>
+      ))}
+    </Maps>
+  );
+}
+
+function MarkerFace({ look, content }: MapMarker): ReactElement {
+  const colors = useColors();
+  const face = markerLooks[look];
+  const shape = {
+    width: face.size,
+    height: face.size,
+    borderRadius: face.radius,
+    borderWidth: 2,
+    borderColor: colors[face.edge],
+    backgroundColor: colors[face.fill],
+  };
+  return (
+    <View style={styles.centred}>
+      <View style={[styles.centred, shape]}>
+        {typeof content === 'number' ? (
+          <Text variant="cardTitle" color={face.content} allowFontScaling={false}>
+            {content}
+          </Text>
+        ) : (
+          <Icon name={content} size={20} color={face.content} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  centred: {
+    width: size.touch,
+    height: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,59 @@
+import type { TownResult } from '@giveaway/core';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { useDebounced } from '../../libs/hooks/useDebounced';
+import { useLanguage, useT } from '../../libs/i18n';
+import { useApiQuery } from '../../services/api/hooks';
+import { InlineError } from '../InlineError';
+import { MenuRow } from '../Rows';
+import { SearchField } from '../SearchField';
+import { Column } from '../Stack';
+import { Text } from '../Text';
+
+export function TownSearch({ onChoose }: { onChoose: (town: TownResult) => void }): ReactElement {
+  const t = useT();
+  const locale = useLanguage();
+  const [typed, setTyped] = useState('');
+  const q = useDebounced(typed.trim());
+  const enabled = q.length >= 2 && typed !== '';
+  const search = useApiQuery('searchTowns', { query: { q, locale } }, { enabled });
+
+  function choose(town: TownResult): void {
+    Keyboard.dismiss();
+    setTyped('');
+    onChoose(town);
+  }
+
+  function results(): ReactNode {
+    if (search.error) return <InlineError error={search.error} />;
+    const towns = search.data?.items;
+    if (!towns?.length) {
+      return (
+        <Text role="status" variant="secondary">
+          {t(towns ? 'map.picker.noTown' : 'map.picker.searching')}
+        </Text>
+      );
+    }
+    return towns.map(town => (
+      <MenuRow
+        key={`${town.name}/${town.lat}/${town.lng}`}
+        icon={town.kind === 'town' ? 'city-variant-outline' : 'storefront-outline'}
+        label={town.name}
+        hint={town.detail}
+        onPress={() => choose(town)}
+      />
+    ));
+  }
+
+  return (
+    <Column gap="xs">
+      <SearchField
+        label={t('map.picker.search')}
+        value={typed}
+        onChangeText={setTyped}
+        maxLength={100}
+      />
+      {enabled && results()}
+    </Column>
+  );
+}

@@ -1,0 +1,30 @@
+.leaflet-container.leaflet-container {
+  position: absolute;
+  inset: 0;
+  z-index: 0;
+  background: none;
+  font:
+    600 15px system-ui,
+    sans-serif;
+}
+
+/* Leaflet's blending, meant to hide seams, turns them white over a transparent ground. */
+.leaflet-container.leaflet-container img.leaflet-tile {
+  mix-blend-mode: normal;
+}
+
+.map-marker,
+.map-marker > div {
+  display: grid !important;
+  place-items: center;
+  box-sizing: border-box;
+}
+
+.map-marker > div {
+  border: 2px solid;
+  box-shadow: 0 1px 5px rgb(0 0 0 / 30%);
+}
+
+.map-marker:active > div {
+  opacity: 0.6;
+}

@@ -1,0 +1,22 @@
+import { useState, type ReactElement } from 'react';
+import { toast } from '../../components';
+import { useT } from '../../libs/i18n';
+import { api } from '../../services/api';
+import { newId } from '../../services/device.service';
+import { PlaceForm } from './PlaceForm';
+
+export default function SuggestPlaceScreen(): ReactElement {
+  const t = useT();
+  const [id] = useState(newId);
+  return (
+    <PlaceForm
+      title={t('places.suggest')}
+      intro={t('places.form.intro')}
+      submitLabel={t('places.form.send')}
+      save={async fields => {
+        await api('suggestPlace', { body: { ...fields, id } });
+        toast(t('places.form.sent'));
+      }}
+    />
+  );
+}
