@@ -1,5 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useT } from '../libs/i18n';
 import { readable, size, space } from '../libs/theme';
@@ -29,6 +30,8 @@ export function PagedList<Item extends object>(props: PagedListProps<Item>): Rea
   const { list, renderItem, empty, header, footer, keyOf = ownId, columns } = props;
   const t = useT();
   const [refreshing, setRefreshing] = useState(false);
+  const scroller = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(scroller);
 
   function refresh(): void {
     setRefreshing(true);
@@ -44,6 +47,7 @@ export function PagedList<Item extends object>(props: PagedListProps<Item>): Rea
     <View style={columns ? styles.grid : styles.list}>
       <FlashList
         key={columns}
+        ref={scroller}
         data={list.items}
         numColumns={columns}
         keyExtractor={keyOf}

@@ -25,6 +25,7 @@ export { SearchField } from './SearchField';
 export { Sheet, SheetContent } from './Sheet';
 export { Column, Row } from './Stack';
 export { EmptyState, ErrorState, Loading, QueryView } from './States';
+export { StepHeading } from './StepHeading';
 export { Tabs } from './Tabs';
 export { Text } from './Text';
 export { TextField } from './TextField';

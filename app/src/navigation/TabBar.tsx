@@ -35,7 +35,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               role="tab"
               aria-selected={active}
               aria-label={count > 0 ? t('common.unread', { label, count }) : label}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => {
+                navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+                navigation.navigate(name);
+              }}
               style={styles.tab}
             >
               <View>

@@ -1,7 +1,7 @@
 import { v4 } from 'uuid';
 import type { Settings } from '../stores/settings.store';
 
-export const builtInServerUrl: string = window.location.origin;
+export const builtInServerUrl = (): string => window.location.origin;
 export const canChangeServer: boolean = false;
 
 // crypto.randomUUID is missing on plain HTTP, which is how a server on a LAN is reached.

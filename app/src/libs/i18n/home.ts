@@ -1,3 +1,38 @@
 import { defineTexts } from './define';
 
-export const home = defineTexts({}, {});
+export const home = defineTexts(
+  {
+    search: 'Search nearby',
+    types: 'Type',
+    categories: 'Category',
+    newPost: 'New post',
+    empty: 'Nothing nearby yet – be the first to post',
+    emptyHint: 'Posts within {{km}} km of your home show up here.',
+    create: 'Create',
+    noMatch: 'Nothing found within {{km}} km',
+    noMatchHint: 'Ask your neighbours. Someone may have one in the cellar.',
+    noMatchFiltered: 'Try without the filters.',
+    askForIt: 'Post it as wanted',
+    clearFilters: 'Clear filters',
+    loose: 'Loose matches',
+    looseHint: '“{{keywords}}” appears in these only as part of another word.',
+    more: 'Show more',
+  },
+  {
+    search: 'In der Nähe suchen',
+    types: 'Art',
+    categories: 'Kategorie',
+    newPost: 'Neuer Beitrag',
+    empty: 'Noch nichts in der Nähe – mach den Anfang',
+    emptyHint: 'Hier erscheinen Beiträge im Umkreis von {{km}} km um dein Zuhause.',
+    create: 'Erstellen',
+    noMatch: 'Nichts gefunden im Umkreis von {{km}} km',
+    noMatchHint: 'Frag deine Nachbarn. Vielleicht hat es jemand im Keller.',
+    noMatchFiltered: 'Versuch es ohne die Filter.',
+    askForIt: 'Als Gesuch einstellen',
+    clearFilters: 'Filter entfernen',
+    loose: 'Ungefähre Treffer',
+    looseHint: '„{{keywords}}“ kommt hier nur als Teil eines anderen Wortes vor.',
+    more: 'Mehr anzeigen',
+  },
+);

@@ -67,3 +67,35 @@ export const typography = {
   caption: { ...regular, fontSize: 12, lineHeight: 16 },
   badge: { ...semibold, fontSize: 12, lineHeight: 16 },
 } satisfies Record<string, TextStyle>;
+
+/** The colours of drawings: a street by day, and the same street in the evening. */
+export const artwork = {
+  light: {
+    sky: '#FFE9D4',
+    sun: '#FFD3A3',
+    farHouse: '#F9C590',
+    nearHouse: '#F3AC66',
+    window: '#FFF6EC',
+    ground: '#E4760F',
+    ink: '#1A1A1A',
+    paper: '#FFFFFF',
+    box: '#C98A4B',
+    flap: '#E3AC72',
+    leaf: '#4F7A52',
+    warm: '#E4760F',
+  },
+  dark: {
+    sky: '#453725',
+    sun: '#5C472B',
+    farHouse: '#382D20',
+    nearHouse: '#2E261C',
+    window: '#FFB44D',
+    ground: '#B85E0A',
+    ink: '#1A1A1A',
+    paper: '#FFF6EC',
+    box: '#C98A4B',
+    flap: '#E3AC72',
+    leaf: '#6E9E71',
+    warm: '#FF9500',
+  },
+} satisfies Record<Scheme, Record<string, string>>;

@@ -1,12 +1,61 @@
-import type { ReactElement } from 'react';
-import { PostGrid, Screen } from '../../components';
+import { useState, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { Column, FloatingButton, PostGrid, Screen, SearchField } from '../../components';
+import { Logo } from '../../components/Logo';
+import { useDebounced } from '../../libs/hooks/useDebounced';
 import { useT } from '../../libs/i18n';
+import { space } from '../../libs/theme';
 import { useApiList } from '../../services/api';
+import { InboxButton } from '../Inbox/InboxButton';
+import { OutboxBanner } from '../Posting/OutboxBanner';
+import { SaveSearchButton } from '../Wanted/SaveSearchButton';
+import { EmptyFeed } from './EmptyFeed';
+import { FilterChips, type Filters } from './FilterChips';
+import { LooseMatches } from './LooseMatches';
 
 export default function HomeScreen(): ReactElement {
+  const t = useT();
+  const navigation = useNavigation();
+  const [typed, setTyped] = useState('');
+  const [filters, setFilters] = useState<Filters>({});
+  const keywords = useDebounced(typed.trim());
+  const query = { ...filters, q: keywords || undefined };
+  const feed = useApiList('feed', { query }, { keepPrevious: true });
+  const reachedEnd = !feed.isPending && !feed.hasNextPage && !feed.error;
+
   return (
-    <Screen title={useT()('common.appName')}>
-      <PostGrid list={useApiList('feed')} empty={null} />
+    <Screen
+      title={t('common.appName')}
+      left={
+        <View style={{ marginLeft: space.sm }}>
+          <Logo size={32} />
+        </View>
+      }
+      actions={<InboxButton />}
+    >
+      <PostGrid
+        list={feed}
+        header={
+          <Column gap="sm">
+            <SearchField label={t('home.search')} value={typed} onChangeText={setTyped} />
+            <FilterChips value={filters} onChange={setFilters} />
+            {keywords !== '' && <SaveSearchButton keywords={keywords} {...filters} />}
+            <OutboxBanner />
+          </Column>
+        }
+        empty={
+          <EmptyFeed
+            keywords={keywords}
+            filtered={!!(filters.type ?? filters.category)}
+            onClearFilters={() => setFilters({})}
+          />
+        }
+        footer={
+          keywords !== '' && reachedEnd && <LooseMatches keywords={keywords} filters={filters} />
+        }
+      />
+      <FloatingButton label={t('home.newPost')} onPress={() => navigation.navigate('CreatePost')} />
     </Screen>
   );
 }

@@ -1,7 +1,19 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../components';
-import { useT } from '../../libs/i18n';
+import { useState, type ReactElement } from 'react';
+import { CodeStep } from './CodeStep';
+import { EmailStep } from './EmailStep';
+import { Landing } from './Landing';
 
 export default function WelcomeScreen(): ReactElement {
-  return <Screen title={useT()('common.appName')}>{null}</Screen>;
+  const [step, setStep] = useState<'landing' | 'email' | 'code'>('landing');
+  const [email, setEmail] = useState('');
+
+  function awaitCode(address: string): void {
+    setEmail(address);
+    setStep('code');
+  }
+
+  if (step === 'code') return <CodeStep email={email} onBack={() => setStep('email')} />;
+  if (step === 'email')
+    return <EmailStep initial={email} onSent={awaitCode} onBack={() => setStep('landing')} />;
+  return <Landing onEmail={() => setStep('email')} />;
 }

@@ -4,7 +4,7 @@ import { builtInServerUrl } from '../device.service';
 
 /** The server's origin, without a slash at the end. */
 export function serverUrl(): string {
-  return useSettings.getState().serverUrl ?? builtInServerUrl;
+  return useSettings.getState().serverUrl ?? builtInServerUrl();
 }
 
 export function photoUrl(key: string, thumb = false): string {

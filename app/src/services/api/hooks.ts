@@ -15,6 +15,7 @@ import { call, type AnyInput, type Arguments, type Input, type Output } from './
 interface QueryOptions {
   enabled?: boolean;
   staleTime?: number;
+  gcTime?: number;
   /** Goes on showing the last result while a changed input loads. */
   keepPrevious?: boolean;
 }

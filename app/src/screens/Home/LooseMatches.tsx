@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, InlineError, Section, Text } from '../../components';
+import { renderGridCard, useGridColumns } from '../../components/PostGrid';
+import { useT } from '../../libs/i18n';
+import { space } from '../../libs/theme';
+import { useApiList } from '../../services/api';
+import type { Filters } from './FilterChips';
+
+export function LooseMatches({
+  keywords,
+  filters,
+}: {
+  keywords: string;
+  filters: Filters;
+}): ReactElement {
+  const t = useT();
+  const columns = useGridColumns();
+  const loose = useApiList('feed', { query: { ...filters, q: keywords, loose: true } });
+  if (loose.items.length === 0) return <InlineError error={loose.error} />;
+  return (
+    <Section title={t('home.loose')}>
+      <Text variant="secondary">{t('home.looseHint', { keywords })}</Text>
+      <View style={styles.grid}>
+        {loose.items.map(post => (
+          <View key={post.id} style={{ width: `${100 / columns}%` }}>
+            {renderGridCard(post)}
+          </View>
+        ))}
+      </View>
+      <InlineError error={loose.error} />
+      {loose.hasNextPage && (
+        <Button
+          variant="outline"
+          label={t('home.more')}
+          busy={loose.isFetchingNextPage}
+          onPress={loose.loadMore}
+        />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -space.sm },
+});

@@ -1,0 +1,46 @@
+import { ApiError, profileFields, type Point } from '@giveaway/core';
+import type { ReactElement } from 'react';
+import { RadiusPicker } from '../../components';
+import { LocationPicker } from '../../components/map';
+import { useForm, type Form } from '../../libs/hooks/useForm';
+import { useUpdateMe } from '../../libs/hooks/useUpdateMe';
+import { useT } from '../../libs/i18n';
+import { useMe } from '../../stores/session.store';
+
+const schema = profileFields.pick({ radiusKm: true });
+
+interface HomeValues {
+  /** Set only once the person picks a place: the saved home comes back fuzzed, and would drift. */
+  moved: Point | null;
+  radiusKm: number;
+}
+
+type HomeForm = Form<HomeValues, unknown> & { home: Point | null; save: () => Promise<void> };
+
+export function useHomeForm(onSaved: () => void): HomeForm {
+  const { homeLat: lat, homeLng: lng, radiusKm } = useMe();
+  const initial: HomeValues = { moved: null, radiusKm };
+  const form = useForm(schema, initial);
+  const update = useUpdateMe();
+  const { moved } = form.values;
+  const home = moved ?? (lat === null || lng === null ? null : { lat, lng });
+  const save = form.submit(async body => {
+    if (!home) throw new ApiError('place_invalid');
+    await update.mutateAsync({ ...body, homeLat: moved?.lat, homeLng: moved?.lng });
+    onSaved();
+  });
+  return { ...form, home, save };
+}
+
+export function HomeFields({ form }: { form: HomeForm }): ReactElement {
+  return (
+    <>
+      <LocationPicker value={form.home} onChange={moved => form.set({ moved })} />
+      <RadiusPicker
+        label={useT()('account.setup.radius')}
+        value={form.values.radiusKm}
+        onChange={radiusKm => form.set({ radiusKm })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button, IconButton, InlineError, Row, Screen, StepHeading } from '../../components';
+import { useHardwareBack } from '../../libs/hooks/useHardwareBack';
+import { useSignOut } from '../../libs/hooks/useSignOut';
+import { useT } from '../../libs/i18n';
+import { makeStyles, radius } from '../../libs/theme';
+
+const STEPS = [1, 2, 3];
+
+interface SetupStepProps {
+  step: number;
+  title: string;
+  intro: string;
+  onBack?: () => void;
+  onContinue: () => void;
+  busy: boolean;
+  error: unknown;
+  /** Pinned above the button. */
+  consent?: ReactNode;
+  children: ReactNode;
+}
+
+export function SetupStep(props: SetupStepProps): ReactElement {
+  const { step, title, intro, onBack, onContinue, busy, error, consent, children } = props;
+  const t = useT();
+  const styles = useStyles();
+  const signOut = useSignOut();
+  useHardwareBack(onBack);
+  return (
+    <Screen
+      scroll
+      title={t('account.setup.step', { step, steps: STEPS.length })}
+      onBack={onBack}
+      offlineText={null}
+      actions={
+        <IconButton icon="logout" label={t('common.signOut.label')} onPress={signOut.mutate} />
+      }
+      footer={
+        <>
+          {consent}
+          <InlineError error={error ?? signOut.error} />
+          <Button
+            label={t(step === STEPS.length ? 'account.setup.finish' : 'common.continue')}
+            busy={busy}
+            onPress={onContinue}
+          />
+        </>
+      }
+    >
+      <Row aria-hidden>
+        {STEPS.map(bar => (
+          <View key={bar} style={[styles.bar, bar <= step && styles.reached]} />
+        ))}
+      </Row>
+      <StepHeading title={title} intro={intro} />
+      {children}
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  bar: { flex: 1, height: 4, borderRadius: radius.pill, backgroundColor: colors.soft },
+  reached: { backgroundColor: colors.accentFill },
+}));

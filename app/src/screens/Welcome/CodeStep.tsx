@@ -1,0 +1,91 @@
+import { LIMITS } from '@giveaway/core';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Button, Column, InlineError, Screen, StepHeading, toast } from '../../components';
+import { useHardwareBack } from '../../libs/hooks/useHardwareBack';
+import { useLanguage, useT } from '../../libs/i18n';
+import { hasCode, useApiMutation } from '../../services/api';
+import { startSession } from '../../services/session.service';
+import { CodeBoxes } from './CodeBoxes';
+
+/** Reads the clock, since timers stand still while the person is in their mail app. */
+function useResendCountdown(): [seconds: number, restart: () => void] {
+  const [sentAt, setSentAt] = useState(Date.now);
+  const [now, setNow] = useState(sentAt);
+  const passed = Math.max(0, Math.floor((now - sentAt) / 1000));
+  const seconds = Math.max(0, LIMITS.codeResendSeconds - passed);
+  useEffect(() => {
+    if (seconds === 0) return;
+    const timer = setTimeout(() => setNow(Date.now()), 1000);
+    return () => clearTimeout(timer);
+  }, [now, seconds]);
+  return [seconds, () => setSentAt(Date.now())];
+}
+
+export function CodeStep({ email, onBack }: { email: string; onBack: () => void }): ReactElement {
+  const t = useT();
+  const locale = useLanguage();
+  const [code, setCode] = useState('');
+  const [seconds, restartCountdown] = useResendCountdown();
+  useHardwareBack(onBack);
+
+  const verify = useApiMutation('verifyCode', {
+    invalidates: [],
+    onSuccess: startSession,
+    onError(error) {
+      if (hasCode(error, 'code_wrong', 'code_expired')) setCode('');
+    },
+  });
+  const resend = useApiMutation('requestCode', {
+    invalidates: [],
+    onSuccess() {
+      verify.reset();
+      setCode('');
+      restartCountdown();
+      toast(t('account.resent'));
+    },
+  });
+
+  function signIn(digits: string): void {
+    resend.reset();
+    verify.mutate({ body: { email, code: digits, locale } });
+  }
+
+  function type(digits: string): void {
+    if (verify.isPending || digits === code) return;
+    setCode(digits);
+    if (digits.length === LIMITS.codeDigits) signIn(digits);
+  }
+
+  return (
+    <Screen
+      scroll
+      title={t('account.signIn')}
+      onBack={onBack}
+      offlineText={null}
+      footer={
+        <Button
+          label={t('account.signIn')}
+          busy={verify.isPending}
+          disabled={code.length < LIMITS.codeDigits}
+          onPress={() => signIn(code)}
+        />
+      }
+    >
+      <StepHeading
+        title={t('account.codeTitle')}
+        intro={t('account.codeIntro', { email, minutes: LIMITS.codeMinutes })}
+      />
+      <Column gap="sm">
+        <CodeBoxes value={code} onChange={type} invalid={verify.isError && code === ''} />
+        <InlineError error={resend.error ?? verify.error} />
+      </Column>
+      <Button
+        variant="text"
+        label={seconds > 0 ? t('account.resendIn', { seconds }) : t('account.resend')}
+        disabled={seconds > 0}
+        busy={resend.isPending}
+        onPress={() => resend.mutate({ body: { email, locale } })}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,88 @@
+import { ApiError } from '@giveaway/core';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Banner, Button, Column, Row, Screen, Text } from '../../components';
+import { Logo } from '../../components/Logo';
+import { useT } from '../../libs/i18n';
+import { makeStyles, radius, space } from '../../libs/theme';
+import { errorText } from '../../services/api';
+import { canChangeServer } from '../../services/device.service';
+import { openPage } from '../../services/pages.service';
+import { useSession } from '../../stores/session.store';
+import { ProviderButtons } from './ProviderButtons';
+import { ServerChoice } from './ServerChoice';
+import { StreetScene } from './StreetScene';
+
+export function Landing({ onEmail }: { onEmail: () => void }): ReactElement {
+  const t = useT();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const endedBy = useSession(session => session.endedBy);
+  return (
+    <Screen>
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.page}
+      >
+        <View style={styles.hero}>
+          <StreetScene />
+          <Row gap="md" style={[styles.brand, { marginTop: insets.top }]}>
+            <Logo size={40} />
+            <Text role="heading" variant="title">
+              {t('common.appName')}
+            </Text>
+          </Row>
+        </View>
+        <View style={styles.panel}>
+          <Column gap="md" style={styles.content}>
+            <Text variant="display">{t('account.headline')}</Text>
+            <Text color="muted" style={styles.pitch}>
+              {t('account.pitch')}
+            </Text>
+            {endedBy && <Banner text={errorText(new ApiError(endedBy))} />}
+            <Button icon="email-outline" label={t('account.withEmail')} onPress={onEmail} />
+            <ProviderButtons />
+            <View style={styles.links}>
+              <Button
+                small
+                variant="text"
+                label={t('account.privacy')}
+                onPress={() => openPage('privacy')}
+              />
+              <Button
+                small
+                variant="text"
+                label={t('account.rules')}
+                onPress={() => openPage('rules')}
+              />
+              {canChangeServer && <ServerChoice />}
+            </View>
+          </Column>
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  page: { flexGrow: 1 },
+  hero: { flexGrow: 1, minHeight: 260, overflow: 'hidden', backgroundColor: colors.soft },
+  brand: { padding: space.xl },
+  panel: {
+    marginTop: -radius.sheet,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.page,
+  },
+  content: {
+    width: '100%',
+    maxWidth: 480,
+    alignSelf: 'center',
+    padding: space.xxl,
+    paddingBottom: space.md,
+  },
+  pitch: { marginBottom: space.sm },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+}));

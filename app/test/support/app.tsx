@@ -1,0 +1,75 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import {
+  act,
+  cleanup,
+  configure,
+  render,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+import { Alert, Linking } from 'react-native';
+import Config from 'react-native-config';
+import { App } from '../../src/App';
+import { setOnline } from '../../src/services/api/connection';
+import { forgetAccount } from '../../src/services/session.service';
+import { saveToken } from '../../src/services/token.service';
+import { useSettings } from '../../src/stores/settings.store';
+import { server } from './server';
+
+export { neighbour, newcomer, newEmail, server } from './server';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+const reachableFetch = global.fetch;
+const [[, receiveLink]] = Linking.addEventListener.mock.calls;
+
+export const user = userEvent.setup();
+
+export async function press(name, role = 'button') {
+  await user.press(await screen.findByRole(role, { name }));
+}
+
+/** Starts the whole app: signed in `as` someone, and opened by a link `at` an address. */
+export async function openApp({ as, at } = {}) {
+  Config.SERVER_URL = server.url;
+  if (as) await saveToken(as.token);
+  if (at) receiveLink({ url: `giveaway://${at.slice(1)}` });
+  render(<App />);
+  await act(async () => {});
+}
+
+/** Airplane mode, for fetch and NetInfo. */
+export async function setConnected(isConnected) {
+  global.fetch = isConnected
+    ? reachableFetch
+    : () => Promise.reject(new TypeError('Network request failed'));
+  const [listener] = NetInfo.addEventListener.mock.lastCall ?? [];
+  await act(async () => listener?.({ isConnected }));
+}
+
+/** Presses a button of the system's dialog, and gives what it asked. */
+export async function answerDialog(label) {
+  await waitFor(() => expect(Alert.alert).toHaveBeenCalled());
+  const [title, message, buttons] = Alert.alert.mock.lastCall;
+  Alert.alert.mockClear();
+  await act(async () => buttons.find(button => button.text === label).onPress());
+  return { title, message };
+}
+
+beforeEach(() => {
+  jest
+    .spyOn(Alert, 'alert')
+    .mockImplementation(() => {})
+    .mockClear();
+});
+
+afterEach(async () => {
+  await act(forgetAccount);
+  cleanup();
+  global.fetch = reachableFetch;
+  setOnline(true);
+  useSettings.setState(useSettings.getInitialState());
+  await AsyncStorage.clear();
+});
