@@ -1,5 +1,27 @@
 import { defineConfig } from 'vitest/config';
+import { findPostgres } from './server/test/support/postgres.ts';
+
+const hasPostgres = findPostgres() !== undefined;
+if (!hasPostgres) {
+  if (process.env.CI) throw new Error('CI needs PostgreSQL, and its initdb was not found.');
+  console.warn('SKIPPED: the PostgreSQL run of the server tests, since initdb was not found.');
+}
+
+const timeouts = { testTimeout: 120_000, hookTimeout: 120_000 };
+const server = { ...timeouts, include: ['server/test/**/*.test.ts'] };
+const postgres = {
+  ...server,
+  name: 'postgres',
+  globalSetup: 'server/test/support/setup-postgres.ts',
+};
 
 export default defineConfig({
-  test: { projects: [{ test: { name: 'core', include: ['core/test/**/*.test.ts'] } }] },
+  test: {
+    globalSetup: 'server/test/support/setup-build.ts',
+    projects: [
+      { test: { ...timeouts, name: 'core', include: ['core/test/**/*.test.ts'] } },
+      { test: { ...server, name: 'sqlite' } },
+      ...(hasPostgres ? [{ test: postgres }] : []),
+    ],
+  },
 });

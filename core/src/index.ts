@@ -22,6 +22,7 @@ export * from './fields';
 export * from './geo/bounds';
 export * from './geo/distance';
 export * from './geo/fuzz';
+export * from './geo/geohash';
 export * from './geo/grid';
 export * from './geo/mercator';
 export * from './limits';

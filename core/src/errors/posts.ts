@@ -66,6 +66,11 @@ export const postErrors = {
     en: 'This photo is too large. The limit is 25 MB and 110 megapixels (HEIC: 50).',
     de: 'Dieses Foto ist zu groß. Erlaubt sind 25 MB und 110 Megapixel (HEIC: 50).',
   },
+  upload_limit: {
+    status: 429,
+    en: 'You have uploaded 500 photos today. Please go on tomorrow.',
+    de: 'Du hast heute 500 Fotos hochgeladen. Bitte mach morgen weiter.',
+  },
   photo_type: {
     status: 415,
     en: 'This is not a photo. JPEG, PNG, WebP and HEIC work.',

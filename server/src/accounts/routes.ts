@@ -1,0 +1,43 @@
+import { HOUR_MS } from '@giveaway/core';
+import type { FastifyReply } from 'fastify';
+import type { Api } from '../http/api';
+import { SESSION_COOKIE } from '../http/viewer';
+import { forgetOldCodes, sendCode, spendCode } from './codes';
+import { toMe } from './person';
+import { updateProfile } from './profile';
+import { accountFor, endSessions, openSession, rememberInBrowser } from './sessions';
+
+export function registerAccounts({ ctx, route }: Api): void {
+  async function signOut(
+    reply: FastifyReply,
+    userId: string,
+    sessionId?: string,
+  ): Promise<{ ok: true }> {
+    await ctx.transact(tx => endSessions(tx, userId, sessionId));
+    reply.clearCookie(SESSION_COOKIE);
+    return { ok: true };
+  }
+
+  route('requestCode', async ({ body, request }) => {
+    await sendCode(ctx, { email: body.email, client: request.ip, locale: body.locale ?? 'en' });
+    return { ok: true } as const;
+  });
+
+  route('verifyCode', async ({ body, reply }) => {
+    await spendCode(ctx, body.email, body.code);
+    const session = await ctx.transact(async tx =>
+      openSession(tx, await accountFor(tx, body.email, body.locale)),
+    );
+    rememberInBrowser(ctx, reply, session);
+    return session;
+  });
+
+  route('signOut', ({ viewer, reply }) => signOut(reply, viewer.id, viewer.sessionId));
+  route('signOutEverywhere', ({ viewer, reply }) => signOut(reply, viewer.id));
+  route('getMe', async ({ viewer }) => toMe(viewer));
+  route('updateMe', async ({ viewer, body }) =>
+    toMe(await ctx.transact(tx => updateProfile(tx, viewer.id, body, ctx.random))),
+  );
+
+  ctx.jobs.every('codes.forget', HOUR_MS, () => forgetOldCodes(ctx));
+}

@@ -1,0 +1,18 @@
+import { Command } from 'commander';
+import { addDataCommands } from './commands/data';
+import { addModeratorCommands } from './commands/moderator';
+import { addPlacesCommands } from './commands/places';
+import { serve } from './commands/serve';
+import { manifest } from './platform/paths';
+
+const { description, version } = manifest;
+const program = new Command('giveaway').description(description).version(version);
+program
+  .command('serve', { isDefault: true })
+  .description('serve the API and the web app (the default)')
+  .action(serve);
+addModeratorCommands(program);
+addPlacesCommands(program);
+addDataCommands(program);
+
+await program.parseAsync().catch((error: Error) => program.error(error.message));

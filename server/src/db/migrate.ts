@@ -1,0 +1,40 @@
+import { Migrator, type Kysely, type Migration } from 'kysely';
+import type { Engine } from './columns';
+import { createPlatform } from './migrations/01-platform';
+import { createAccounts } from './migrations/02-accounts';
+import { createGroups } from './migrations/03-groups';
+import { createPosts } from './migrations/04-posts';
+import { createChat } from './migrations/05-chat';
+import { createNotifications } from './migrations/06-notifications';
+import { createSearch } from './migrations/07-search';
+import { createAlerts } from './migrations/08-alerts';
+import { createHandover } from './migrations/09-handover';
+import { createSharing } from './migrations/10-sharing';
+import { createPlaces } from './migrations/11-places';
+import { createTrust } from './migrations/12-trust';
+
+/** A released migration never changes; add a new one below it. */
+const steps = {
+  '01-platform': createPlatform,
+  '02-accounts': createAccounts,
+  '03-groups': createGroups,
+  '04-posts': createPosts,
+  '05-chat': createChat,
+  '06-notifications': createNotifications,
+  '07-search': createSearch,
+  '08-alerts': createAlerts,
+  '09-handover': createHandover,
+  '10-sharing': createSharing,
+  '11-places': createPlaces,
+  '12-trust': createTrust,
+};
+
+export async function migrate<Tables>(db: Kysely<Tables>, engine: Engine): Promise<void> {
+  const migrations = Object.entries(steps).map(([name, step]): [string, Migration] => [
+    name,
+    { up: (migrating: Kysely<unknown>) => step({ db: migrating, engine }) },
+  ]);
+  const provider = { getMigrations: async () => Object.fromEntries(migrations) };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) throw error;
+}

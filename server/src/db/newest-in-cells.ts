@@ -1,0 +1,47 @@
+import type { Category, PostType } from '@giveaway/core';
+import { sql } from 'kysely';
+import type { Engine } from './columns';
+import type { Db } from './database';
+
+export type CellColumn = 'smallCell' | 'mediumCell' | 'largeCell';
+
+export interface CellScan {
+  column: CellColumn;
+  cells: number[];
+  /** Only posts with a smaller `seq`. */
+  before: number;
+  count: number;
+  type?: PostType;
+  category?: Category;
+}
+
+export interface LocatedPost {
+  seq: number;
+  lat: number;
+  lng: number;
+}
+
+/** The newest listed posts in some cells, from the index alone, at a cost that `count` bounds. */
+export async function newestInCells(
+  { db, engine }: { db: Db; engine: Engine },
+  scan: CellScan,
+): Promise<LocatedPost[]> {
+  const columns = sql`seq, "approxLat" as lat, "approxLng" as lng`;
+  const cell = sql.ref(scan.column);
+  const rest = sql`and listed = 1 and seq < ${scan.before}
+    ${scan.type ? sql`and type = ${scan.type}` : sql``}
+    ${scan.category ? sql`and category = ${scan.category}` : sql``}`;
+
+  // SQLite stops reading a cell once its posts are too old to make the page. PostgreSQL needs a
+  // limit per cell, and "cell, seq" as the order, or it walks the whole primary key in the country.
+  const query =
+    engine === 'sqlite'
+      ? sql<LocatedPost>`select ${columns} from posts indexed by ${sql.id(`posts_${scan.column}`)}
+          where ${cell} in (select value from json_each(${JSON.stringify(scan.cells)})) ${rest}
+          order by seq desc limit ${sql.lit(scan.count)}`
+      : sql<LocatedPost>`select newest.* from unnest(${scan.cells}::bigint[]) as wanted(cell),
+          lateral (select ${columns} from posts where ${cell} between wanted.cell and wanted.cell ${rest}
+            order by ${cell}, seq desc limit ${scan.count}) as newest
+          order by seq desc limit ${scan.count}`;
+  return (await query.execute(db)).rows;
+}

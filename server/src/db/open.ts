@@ -1,0 +1,30 @@
+import { join } from 'node:path';
+import type { Logger } from 'pino';
+import { SettingError, type Settings } from '../platform/settings';
+import type { Database } from './database';
+import { migrate } from './migrate';
+import { openPostgres } from './postgres';
+import { openSqlite } from './sqlite';
+
+export function sqliteFileIn(dataDir: string): string {
+  return join(dataDir, 'giveaway.sqlite');
+}
+
+/** Opens the database that the settings name, and brings its schema up to date. */
+export async function openDatabase(settings: Settings, log: Logger): Promise<Database> {
+  let database: Database | undefined;
+  try {
+    database = settings.DATABASE_URL
+      ? openPostgres(settings.DATABASE_URL, log)
+      : openSqlite(sqliteFileIn(settings.DATA_DIR));
+    await migrate(database.db, database.engine);
+    return database;
+  } catch (cause) {
+    await database?.close();
+    throw new SettingError(
+      settings.DATABASE_URL ? 'DATABASE_URL' : 'DATA_DIR',
+      'its database cannot be opened',
+      cause,
+    );
+  }
+}

@@ -1,0 +1,42 @@
+import type { Locale } from '@giveaway/core';
+import type { Generated, Selectable } from 'kysely';
+import type { Flag } from '../columns';
+
+interface UsersTable {
+  id: string;
+  email: string | null;
+  displayName: Generated<string>;
+  avatarKey: string | null;
+  homeLat: number | null;
+  homeLng: number | null;
+  approxHomeLat: number | null;
+  approxHomeLng: number | null;
+  radiusKm: Generated<number>;
+  ratingSum: Generated<number>;
+  ratingCount: Generated<number>;
+  role: Generated<'user' | 'moderator'>;
+  /** A deleted account leaves an empty row, so that the other side's chats stay whole. */
+  status: Generated<'active' | 'suspended' | 'deleted'>;
+  locale: Generated<Locale>;
+  notifyChat: Generated<Flag>;
+  notifyAlerts: Generated<Flag>;
+  notifyGroups: Generated<Flag>;
+  notifyEmail: Generated<Flag>;
+  safetyAckAt: number | null;
+  createdAt: number;
+}
+export type UserRow = Selectable<UsersTable>;
+
+export interface AccountTables {
+  users: UsersTable;
+  sessions: { tokenHash: string; userId: string; createdAt: number };
+  signInCodes: {
+    seq: Generated<number>;
+    emailHash: string;
+    clientHash: string;
+    codeHash: string;
+    triesLeft: number;
+    createdAt: number;
+  };
+  blocks: { blockerId: string; blockedId: string; createdAt: number };
+}

@@ -1,0 +1,1 @@
+export type HandoverTables = Record<never, never>;

@@ -1,0 +1,53 @@
+import { registerAccounts } from './accounts/routes';
+import { registerAlerts } from './alerts/routes';
+import { registerChat } from './chat/routes';
+import { registerFeed } from './feed/routes';
+import { registerGroups } from './groups/routes';
+import { registerHandover } from './handover/routes';
+import type { Feature } from './http/api';
+import { registerSystem } from './http/system';
+import { registerIdentity } from './identity/routes';
+import { registerLimits } from './limits/routes';
+import { registerLinks } from './links/routes';
+import { registerLoans } from './loans/routes';
+import { registerMap } from './map/routes';
+import { registerModeration } from './moderation/routes';
+import { registerNotifications } from './notifications/routes';
+import { registerPages } from './pages/routes';
+import { registerPhotos } from './photos/routes';
+import { registerPlaces } from './places/routes';
+import { registerPosts } from './posts/routes';
+import { registerPrivacy } from './privacy/routes';
+import { registerPublishing } from './publishing/routes';
+import { registerSafety } from './safety/routes';
+import { registerSearch } from './search/routes';
+import { registerSocket } from './socket/routes';
+import { registerSwaps } from './swaps/routes';
+
+/** Event listeners run in this order. Limits and the socket come first, as they hook every route. */
+export const features: Feature[] = [
+  registerLimits,
+  registerSocket,
+  registerSystem,
+  registerAccounts,
+  registerPhotos,
+  registerPosts,
+  registerNotifications,
+  registerSearch,
+  registerAlerts,
+  registerFeed,
+  registerPublishing,
+  registerChat,
+  registerHandover,
+  registerSwaps,
+  registerLoans,
+  registerGroups,
+  registerMap,
+  registerPlaces,
+  registerSafety,
+  registerModeration,
+  registerIdentity,
+  registerPrivacy,
+  registerPages,
+  registerLinks,
+];

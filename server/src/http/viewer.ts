@@ -1,0 +1,69 @@
+import { createHash } from 'node:crypto';
+import { ApiError, type Access, type Point } from '@giveaway/core';
+import type { FastifyRequest } from 'fastify';
+import type { UserRow } from '../db/tables/accounts';
+import type { Context } from '../platform/context';
+
+export const SESSION_COOKIE = 'giveaway_session';
+
+/** Whoever makes a request. */
+export type Viewer = UserRow & { sessionId: string };
+
+/** Someone who has finished profile setup. `home` is exact and never leaves the server. */
+export type Neighbour = Viewer & { home: Point };
+
+export function hashToken(token: string): string {
+  return createHash('sha256').update(token).digest('base64url');
+}
+
+export function homeOf({
+  homeLat,
+  homeLng,
+}: Pick<UserRow, 'homeLat' | 'homeLng'>): Point | undefined {
+  return homeLat === null || homeLng === null ? undefined : { lat: homeLat, lng: homeLng };
+}
+
+export function isSetUp(user: UserRow): boolean {
+  return user.displayName !== '' && user.homeLat !== null && user.safetyAckAt !== null;
+}
+
+/** Browsers attach cookies to other sites' requests too, so a change must come from our own pages. */
+function assertOwnOrigin(ctx: Context, request: FastifyRequest): void {
+  const { origin, upgrade } = request.headers;
+  if (['GET', 'HEAD'].includes(request.method) && !upgrade) return;
+  if (origin !== ctx.publicUrl && origin !== `${request.protocol}://${request.host}`) {
+    throw new ApiError('wrong_origin');
+  }
+}
+
+function tokenOf(ctx: Context, request: FastifyRequest): string | undefined {
+  const bearer = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  if (bearer) return bearer;
+  const cookie = request.cookies[SESSION_COOKIE];
+  if (cookie) assertOwnOrigin(ctx, request);
+  return cookie;
+}
+
+/** Reads the account afresh on each request, so that suspension and sign-out hold at once. */
+export async function authenticate(
+  ctx: Context,
+  request: FastifyRequest,
+  access: Exclude<Access, 'public'>,
+): Promise<Viewer | Neighbour> {
+  const token = tokenOf(ctx, request);
+  const viewer = token
+    ? await ctx.db
+        .selectFrom('sessions')
+        .innerJoin('users', 'users.id', 'sessions.userId')
+        .selectAll('users')
+        .select('sessions.tokenHash as sessionId')
+        .where('sessions.tokenHash', '=', hashToken(token))
+        .executeTakeFirst()
+    : undefined;
+  if (!viewer || viewer.status === 'deleted') throw new ApiError('signed_out');
+  if (viewer.status === 'suspended') throw new ApiError('suspended');
+  if (access === 'session') return viewer;
+  if (!isSetUp(viewer)) throw new ApiError('setup_required');
+  if (access === 'moderator' && viewer.role !== 'moderator') throw new ApiError('forbidden');
+  return Object.assign(viewer, { home: homeOf(viewer) });
+}

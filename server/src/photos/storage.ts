@@ -1,0 +1,87 @@
+import { ApiError, DAY_MS, PHOTO_SIZES } from '@giveaway/core';
+import type { Context } from '../platform/context';
+import { isRepeat } from '../platform/records';
+import { encodePhoto } from './encode';
+
+const UPLOADS_PER_DAY = 500;
+const SWEEP_BATCH = 200;
+/** As `unusedSince`, it marks a photo that is being removed and can no longer be attached. */
+const CONDEMNED = 0;
+
+/** Files first, so that an interruption leaves a row to try again with, and never a stray file. */
+export async function removePhoto(ctx: Context, key: string): Promise<void> {
+  await Promise.all(PHOTO_SIZES.map(size => ctx.photos.remove(key, size)));
+  await ctx.db.deleteFrom('photos').where('key', '=', key).execute();
+}
+
+export async function isAlreadyStored(
+  ctx: Context,
+  key: string,
+  uploaderId: string,
+): Promise<boolean> {
+  const earlier = await ctx.db
+    .selectFrom('photos')
+    .select('uploaderId')
+    .where('key', '=', key)
+    .executeTakeFirst();
+  return (
+    isRepeat(earlier?.uploaderId, uploaderId) && (await ctx.photos.get(key, 'full')) !== undefined
+  );
+}
+
+export async function assertMayUpload(ctx: Context, uploaderId: string): Promise<void> {
+  const { uploads } = await ctx.db
+    .selectFrom('photos')
+    .select(photo => photo.fn.countAll<number>().as('uploads'))
+    .where('uploaderId', '=', uploaderId)
+    .where('createdAt', '>', ctx.now() - DAY_MS)
+    .executeTakeFirstOrThrow();
+  if (uploads >= UPLOADS_PER_DAY) throw new ApiError('upload_limit');
+}
+
+export async function storePhoto(
+  ctx: Context,
+  key: string,
+  uploaderId: string,
+  upload: Buffer,
+): Promise<void> {
+  const { thumbhash, thumb, full } = await encodePhoto(upload);
+  const now = ctx.now();
+  // The row comes first, so that the sweep finds the files of an upload that was cut short.
+  const claimed = await ctx.db
+    .insertInto('photos')
+    .values({ key, uploaderId, thumbhash, unusedSince: now, createdAt: now })
+    .onConflict(conflict =>
+      conflict.column('key').doUpdateSet({ thumbhash }).where('photos.uploaderId', '=', uploaderId),
+    )
+    .returning('key')
+    .executeTakeFirst();
+  if (!claimed) throw new ApiError('id_taken', 'id');
+  await ctx.photos.put(key, 'thumb', thumb);
+  await ctx.photos.put(key, 'full', full);
+}
+
+/** Removes the photos that nothing has used for a day and that no report holds. */
+export async function sweepPhotos(ctx: Context): Promise<void> {
+  for (;;) {
+    const condemned = await ctx.transact(({ db, now }) =>
+      db
+        .updateTable('photos')
+        .set({ unusedSince: CONDEMNED })
+        .where(
+          'key',
+          'in',
+          db
+            .selectFrom('photos')
+            .select('key')
+            .where('unusedSince', '<=', now() - DAY_MS)
+            .where('key', 'not in', db.selectFrom('reportPhotos').select('key'))
+            .limit(SWEEP_BATCH),
+        )
+        .returning('key')
+        .execute(),
+    );
+    if (condemned.length === 0) return;
+    for (const { key } of condemned) await removePhoto(ctx, key);
+  }
+}

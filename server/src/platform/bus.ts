@@ -1,0 +1,49 @@
+import { randomUUID } from 'node:crypto';
+import type { Logger } from 'pino';
+import type { Database, Db } from '../db/database';
+import { Listeners, signal, type Signal } from './signal';
+
+/** This process may have missed broadcasts, as when PostgreSQL restarted. */
+export const broadcastsMissed = signal<null>('bus.missed');
+
+/** Tells every server process what was committed. Payloads hold ids only, and under 8,000 bytes. */
+export class Bus {
+  private readonly origin = randomUUID();
+  private readonly listeners = new Listeners<void>();
+  private readonly deliveries = new Set<Promise<void>>();
+
+  constructor(
+    private readonly database: Database,
+    private readonly log: Logger,
+  ) {}
+
+  on<Payload>(topic: Signal<Payload>, listener: (payload: Payload) => Promise<void> | void): void {
+    this.listeners.on(topic, listener);
+  }
+
+  start(): Promise<void> {
+    return this.database.listen(
+      message => {
+        const [origin, name, payload] = JSON.parse(message) as [string, string, unknown];
+        if (origin !== this.origin) this.deliverHere(name, payload);
+      },
+      () => this.deliverHere(broadcastsMissed.name, null),
+    );
+  }
+
+  tellOtherProcesses(transaction: Db, name: string, payload: unknown): Promise<void> {
+    return this.database.announce(transaction, JSON.stringify([this.origin, name, payload]));
+  }
+
+  deliverHere(name: string, payload: unknown): void {
+    const delivery = this.listeners
+      .call(name, payload)
+      .catch((error: unknown) => this.log.error({ err: error, topic: name }, 'broadcast failed'))
+      .finally(() => this.deliveries.delete(delivery));
+    this.deliveries.add(delivery);
+  }
+
+  async idle(): Promise<void> {
+    while (this.deliveries.size > 0) await Promise.all(this.deliveries);
+  }
+}

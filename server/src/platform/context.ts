@@ -1,0 +1,97 @@
+import { createHmac, randomBytes } from 'node:crypto';
+import { access, constants, mkdir } from 'node:fs/promises';
+import type { Logger } from 'pino';
+import type { Database, Db } from '../db/database';
+import { openDatabase } from '../db/open';
+import { Bus } from './bus';
+import { Jobs } from './jobs';
+import { createLog } from './log';
+import { createMailer, type Mailer } from './mail';
+import { createPhotoStore, type PhotoStore } from './photo-store';
+import { readSettings, SettingError, type Environment, type Settings } from './settings';
+import { Listeners } from './signal';
+import { Sockets } from './sockets';
+import { createTransact, type Scope, type Transact, type Tx } from './transaction';
+
+/** Everything that features depend on. Inside `transact`, query through `tx`, never `ctx.db`. */
+export interface Context extends Scope {
+  env: Environment;
+  settings: Settings;
+  log: Logger;
+  database: Database;
+  transact: Transact;
+  events: Listeners<Tx>;
+  jobs: Jobs;
+  bus: Bus;
+  sockets: Sockets;
+  mailer: Mailer;
+  photos: PhotoStore;
+  /** Where people reach this server, for links. */
+  publicUrl: string;
+  /** A keyed hash with this installation's secret; `purpose` keeps different uses apart. */
+  keyedHash(purpose: string, text: string): string;
+  /** A number from 0 up to 1 that nobody can predict. */
+  random(): number;
+}
+
+/** What tests, the demo and the benchmark put in place of the real thing. */
+export type Replacements = Partial<Pick<Context, 'now' | 'random' | 'mailer' | 'log'>>;
+
+async function prepareDataDir(path: string): Promise<void> {
+  try {
+    await mkdir(path, { recursive: true, mode: 0o700 });
+    await access(path, constants.W_OK);
+  } catch (cause) {
+    throw new SettingError('DATA_DIR', 'must be a folder that can be written to', cause);
+  }
+}
+
+async function loadSecret(db: Db): Promise<string> {
+  await db
+    .insertInto('secrets')
+    .values({ name: 'hashKey', value: randomBytes(32).toString('hex') })
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+  const { value } = await db
+    .selectFrom('secrets')
+    .select('value')
+    .where('name', '=', 'hashKey')
+    .executeTakeFirstOrThrow();
+  return value;
+}
+
+/** Opens the database and stores. Nothing runs yet, so commands can use it beside a server. */
+export async function createContext(
+  env: Environment,
+  replacements: Replacements = {},
+): Promise<Context> {
+  const settings = readSettings(env);
+  const { now = Date.now, log = createLog(settings.LOG_LEVEL) } = replacements;
+  await prepareDataDir(settings.DATA_DIR);
+  const database = await openDatabase(settings, log);
+  const secret = await loadSecret(database.db);
+  const parts = {
+    database,
+    now,
+    events: new Listeners<Tx>(),
+    jobs: new Jobs(database, now, log),
+    bus: new Bus(database, log),
+  };
+  return {
+    ...parts,
+    env,
+    settings,
+    log,
+    db: database.db,
+    engine: database.engine,
+    transact: createTransact(parts),
+    sockets: new Sockets(),
+    mailer: createMailer(settings),
+    photos: createPhotoStore(settings),
+    publicUrl: settings.PUBLIC_URL ?? '',
+    keyedHash: (purpose, text) =>
+      createHmac('sha256', secret).update(`${purpose}:${text}`).digest('base64url'),
+    random: () => randomBytes(6).readUIntBE(0, 6) / 2 ** 48,
+    ...replacements,
+  };
+}

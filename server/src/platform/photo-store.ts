@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import type { PhotoSize } from '@giveaway/core';
+import type { Settings } from './settings';
+
+export interface PhotoStore {
+  /** Stores the whole file durably, or nothing. */
+  put(key: string, size: PhotoSize, jpeg: Buffer): Promise<void>;
+  get(key: string, size: PhotoSize): Promise<Buffer | undefined>;
+  /** Succeeds also when the file is already gone. */
+  remove(key: string, size: PhotoSize): Promise<void>;
+}
+
+export function diskPhotoStore(dataDir: string): PhotoStore {
+  const pathOf = (key: string, size: PhotoSize): string =>
+    join(dataDir, 'photos', key.slice(0, 2), `${key}.${size}.jpg`);
+  return {
+    async put(key, size, jpeg) {
+      const path = pathOf(key, size);
+      const partial = `${path}.${randomUUID()}.part`;
+      await mkdir(dirname(path), { recursive: true });
+      try {
+        await writeFile(partial, jpeg, { flush: true });
+        await rename(partial, path);
+      } finally {
+        await rm(partial, { force: true });
+      }
+    },
+    get: (key, size) =>
+      readFile(pathOf(key, size)).catch((error: NodeJS.ErrnoException) => {
+        if (error.code !== 'ENOENT') throw error;
+        return undefined;
+      }),
+    remove: (key, size) => rm(pathOf(key, size), { force: true }),
+  };
+}
+
+export function createPhotoStore(settings: Settings): PhotoStore {
+  return diskPhotoStore(settings.DATA_DIR);
+}

@@ -1,0 +1,70 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+import {
+  metresBetween,
+  type Category,
+  type Page,
+  type Point,
+  type Post,
+  type PostType,
+} from '@giveaway/core';
+import { newestInCells } from '../db/newest-in-cells';
+import { PAGE_PROBE, toPage } from '../platform/records';
+import type { Scope } from '../platform/transaction';
+import { postListedFor } from '../visibility/posts';
+import { cellColumnFor, POST_GRIDS } from './place';
+import { selectPosts, toPost, type PostWithOwner } from './queries';
+
+/** The cells hold about three times the circle's area, so this usually fills a page. */
+const FIRST_SCAN = 128;
+const LARGEST_SCAN = 2048;
+
+export interface NearbyQuery {
+  viewerId: string;
+  centre: Point;
+  radiusKm: number;
+  /** Only posts with a smaller `seq`. */
+  before: number;
+  type?: PostType;
+  category?: Category;
+}
+
+/** The `seq` of listed posts in the circle, newest first, in batches of bounded cost. */
+export async function* scanNearby(
+  scope: Scope,
+  { centre, radiusKm, before, type, category }: NearbyQuery,
+): AsyncGenerator<number[]> {
+  const metres = radiusKm * 1000;
+  const column = cellColumnFor(radiusKm);
+  const cells = POST_GRIDS[column].cellsAround(centre, metres);
+  for (let count = FIRST_SCAN; ; count = Math.min(count * 2, LARGEST_SCAN)) {
+    const located = await newestInCells(scope, { column, cells, before, count, type, category });
+    yield located.filter(post => metresBetween(centre, post) <= metres).map(post => post.seq);
+    const oldest = located[count - 1];
+    if (!oldest) return;
+    before = oldest.seq;
+    await letOthersRun();
+  }
+}
+
+/** A page of the candidates that the viewer may see and that `accepts` takes. */
+export async function pageOfCandidates(
+  scope: Scope,
+  { viewerId, centre }: NearbyQuery,
+  candidates: AsyncIterable<number[]>,
+  accepts: (post: PostWithOwner) => boolean = () => true,
+): Promise<Page<Post>> {
+  const now = scope.now();
+  const rows: PostWithOwner[] = [];
+  for await (const batch of candidates) {
+    for (let start = 0; start < batch.length && rows.length < PAGE_PROBE; start += PAGE_PROBE) {
+      const visible = await selectPosts(scope)
+        .where('posts.seq', 'in', batch.slice(start, start + PAGE_PROBE))
+        .where(postListedFor(viewerId, now))
+        .orderBy('posts.seq', 'desc')
+        .execute();
+      rows.push(...visible.filter(accepts));
+    }
+    if (rows.length >= PAGE_PROBE) break;
+  }
+  return toPage(rows, row => toPost(row, { id: viewerId, home: centre }, now));
+}

@@ -1,0 +1,103 @@
+import { ApiError, metresBetween, roundedDistanceKm, type Point, type Post } from '@giveaway/core';
+import type { SelectQueryBuilder } from 'kysely';
+import { toPerson } from '../accounts/person';
+import type { Tables } from '../db/database';
+import type { UserRow } from '../db/tables/accounts';
+import type { PostRow } from '../db/tables/posts';
+import { found, isoTime, isoTimeOrNull } from '../platform/records';
+import type { Scope } from '../platform/transaction';
+import { postVisibleTo } from '../visibility/posts';
+import { approxPointOf } from './place';
+
+export type PostWithOwner = PostRow &
+  Pick<UserRow, 'displayName' | 'avatarKey' | 'ratingSum' | 'ratingCount'>;
+
+/** Who looks at a post, and from where its distance is measured. */
+export interface Onlooker {
+  id: string;
+  home: Point;
+}
+
+/** Posts with their owners. Narrow it with a condition from `visibility/posts`. */
+export function selectPosts({
+  db,
+}: Scope): SelectQueryBuilder<Tables, 'posts' | 'users', PostWithOwner> {
+  return db
+    .selectFrom('posts')
+    .innerJoin('users', 'users.id', 'posts.ownerId')
+    .selectAll('posts')
+    .select(['users.displayName', 'users.avatarKey', 'users.ratingSum', 'users.ratingCount']);
+}
+
+export function photoKeysOf(post: Pick<PostRow, 'photoKeys'>): string[] {
+  return JSON.parse(post.photoKeys) as string[];
+}
+
+export function isOpen(post: Pick<PostRow, 'status' | 'expiresAt'>, now: number): boolean {
+  return post.status === 'active' && post.expiresAt > now;
+}
+
+export function toPost(row: PostWithOwner, viewer: Onlooker, now: number): Post {
+  const knowsReservation = viewer.id === row.ownerId || viewer.id === row.reservedForId;
+  const { ownerId, displayName, avatarKey, ratingSum, ratingCount } = row;
+  return {
+    id: row.id,
+    ownerId,
+    owner: toPerson({
+      id: ownerId,
+      displayName,
+      avatarKey,
+      ratingSum,
+      ratingCount,
+      status: 'active',
+    }),
+    type: row.type,
+    title: row.title,
+    description: row.description,
+    category: row.category,
+    photoKeys: photoKeysOf(row),
+    thumbhash: row.thumbhash,
+    approxLat: row.approxLat,
+    approxLng: row.approxLng,
+    geohash5: row.geohash5,
+    distanceKm: roundedDistanceKm(metresBetween(viewer.home, approxPointOf(row))),
+    wantsInExchange: row.wantsInExchange,
+    maxLendDays: row.maxLendDays,
+    groupId: row.groupId,
+    status: row.status,
+    reservedForId: knowsReservation ? row.reservedForId : null,
+    pickupAt: knowsReservation ? isoTimeOrNull(row.pickupAt) : null,
+    expired: row.status === 'active' && !isOpen(row, now),
+    createdAt: isoTime(row.createdAt),
+    expiresAt: isoTime(row.expiresAt),
+  };
+}
+
+/** Answers 404 unless the viewer may open the post. */
+export async function visiblePost(
+  scope: Scope,
+  viewerId: string,
+  postId: string,
+): Promise<PostWithOwner> {
+  return found(
+    await selectPosts(scope)
+      .where('posts.id', '=', postId)
+      .where(postVisibleTo(viewerId, scope.now()))
+      .executeTakeFirst(),
+  );
+}
+
+/** Answers 404 for a post that the viewer may not see, and 403 for someone else's. */
+export async function ownPost(
+  scope: Scope,
+  viewerId: string,
+  postId: string,
+): Promise<PostWithOwner> {
+  const post = await visiblePost(scope, viewerId, postId);
+  if (post.ownerId !== viewerId) throw new ApiError('forbidden');
+  return post;
+}
+
+export async function showPost(scope: Scope, viewer: Onlooker, postId: string): Promise<Post> {
+  return toPost(await visiblePost(scope, viewer.id, postId), viewer, scope.now());
+}

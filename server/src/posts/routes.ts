@@ -1,0 +1,33 @@
+import { MINUTE_MS } from '@giveaway/core';
+import type { Api } from '../http/api';
+import { sweepExpiry } from './expiry';
+import { deletePost, renewPost } from './lifecycle';
+import { listMyPosts } from './mine';
+import { ownPost, showPost } from './queries';
+import { editPost } from './write';
+
+export function registerPosts({ ctx, route }: Api): void {
+  route('getPost', ({ viewer, params }) => showPost(ctx, viewer, params.id));
+  route('myPosts', ({ viewer, query }) => listMyPosts(ctx, viewer, query));
+
+  route('updatePost', ({ viewer, params, body }) =>
+    ctx.transact(async tx => {
+      await editPost(tx, await ownPost(tx, viewer.id, params.id), body, ctx.random);
+      return showPost(tx, viewer, params.id);
+    }),
+  );
+
+  route('renewPost', ({ viewer, params }) =>
+    ctx.transact(async tx => {
+      await renewPost(tx, await ownPost(tx, viewer.id, params.id));
+      return showPost(tx, viewer, params.id);
+    }),
+  );
+
+  route('deletePost', async ({ viewer, params }) => {
+    await ctx.transact(async tx => deletePost(tx, await ownPost(tx, viewer.id, params.id)));
+    return { ok: true } as const;
+  });
+
+  ctx.jobs.every('posts.expiry', 5 * MINUTE_MS, () => sweepExpiry(ctx));
+}

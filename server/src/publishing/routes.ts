@@ -1,0 +1,15 @@
+import type { Api } from '../http/api';
+import { selectPosts, toPost } from '../posts/queries';
+import { createPost } from '../posts/write';
+
+/** Publishing stands above posts and alerts, since it saves one of each together. */
+export function registerPublishing({ ctx, route }: Api): void {
+  route('createPost', ({ viewer, body }) =>
+    ctx.transact(async tx => {
+      const { seq } = await createPost(tx, viewer, body, ctx.random);
+      // Read without the visibility rule: a repeat also answers for a post deleted since.
+      const post = await selectPosts(tx).where('posts.seq', '=', seq).executeTakeFirstOrThrow();
+      return toPost(post, viewer, tx.now());
+    }),
+  );
+}

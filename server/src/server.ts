@@ -1,0 +1,54 @@
+import type { AddressInfo } from 'node:net';
+import type { FastifyInstance } from 'fastify';
+import { features } from './features';
+import { createApi } from './http/api';
+import { createFastify } from './http/fastify';
+import { createContext, type Context, type Replacements } from './platform/context';
+import { SettingError, type Environment, type Settings } from './platform/settings';
+
+export interface RunningServer {
+  url: string;
+  ctx: Context;
+  fastify: FastifyInstance;
+  /** Finishes the requests and jobs under way, then closes the database. */
+  stop(): Promise<void>;
+}
+
+async function listen(fastify: FastifyInstance, { HOST, PORT }: Settings): Promise<string> {
+  await fastify.ready();
+  await fastify.listen({ host: HOST, port: PORT }).catch((error: NodeJS.ErrnoException) => {
+    const isPort = error.code === 'EADDRINUSE' || error.code === 'EACCES';
+    throw new SettingError(isPort ? 'PORT' : 'HOST', 'cannot be listened on', error);
+  });
+  const { port } = fastify.server.address() as AddressInfo;
+  const host = ['0.0.0.0', '::'].includes(HOST) ? 'localhost' : HOST;
+  return `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
+}
+
+export async function startServer(
+  env: Environment,
+  replacements?: Replacements,
+): Promise<RunningServer> {
+  const ctx = await createContext(env, replacements);
+  const fastify = await createFastify(ctx);
+
+  async function stop(): Promise<void> {
+    await fastify.close();
+    await ctx.jobs.stop();
+    await ctx.bus.idle();
+    await ctx.database.close();
+  }
+
+  try {
+    const api = createApi(ctx, fastify);
+    for (const register of features) await register(api);
+    await ctx.bus.start();
+    const url = await listen(fastify, ctx.settings);
+    ctx.publicUrl ||= url;
+    await ctx.jobs.start();
+    return { url, ctx, fastify, stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}

@@ -1,0 +1,30 @@
+import { sql } from 'kysely';
+import { isMember, personVisibleTo, type Condition, type Who } from './people';
+
+// These conditions are for queries on the table "posts".
+const owner = sql.ref<string>('posts.ownerId');
+const group = sql.ref<string>('posts.groupId');
+
+/** Active and not expired. */
+export function postIsOpen(now: number): Condition {
+  return sql`(posts.status = 'active' and posts."expiresAt" > ${now})`;
+}
+
+/** The viewer is among those for whom the post is meant, whatever its status. */
+export function inAudience(viewer: Who): Condition {
+  return sql`(${personVisibleTo(owner, viewer)}
+    and (${group} is null or (${isMember(viewer, group)} and ${isMember(owner, group)})))`;
+}
+
+/** Shown in feed, map, search, previews and alerts. */
+export function postListedFor(viewer: Who, now: number): Condition {
+  return sql`(${postIsOpen(now)} and ${inAudience(viewer)})`;
+}
+
+/** May be opened: a listed post, your own, or one that you wrote about and that has moved on. */
+export function postVisibleTo(viewer: Who, now: number): Condition {
+  const isPartner = sql`(posts."reservedForId" = ${viewer} or exists (select 1 from conversations as talk
+    where talk."postId" = posts.id and talk."visitorId" = ${viewer}))`;
+  return sql`(posts.status <> 'deleted' and (${owner} = ${viewer}
+    or (posts.status <> 'hidden' and (${postIsOpen(now)} or ${isPartner}) and ${inAudience(viewer)})))`;
+}

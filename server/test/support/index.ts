@@ -1,0 +1,23 @@
+import { randomUUID } from 'node:crypto';
+import { inject, onTestFinished } from 'vitest';
+import { runSql } from './postgres';
+import { Town } from './town';
+
+export * from './client';
+
+/** The settings for an empty database on the engine that this run tests. */
+export async function emptyDatabase() {
+  const cluster = inject('postgresUrl');
+  if (!cluster) return {};
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  await runSql(`${cluster}postgres`, `create database ${name} template migrated`);
+  onTestFinished(() => runSql(`${cluster}postgres`, `drop database ${name} with (force)`));
+  return { DATABASE_URL: cluster + name };
+}
+
+/** A fresh server for one test, closed when that ends. */
+export async function openTown(env = {}, replacements = {}): Promise<Town> {
+  const town = await Town.open({ ...(await emptyDatabase()), ...env }, replacements);
+  onTestFinished(() => town.close());
+  return town;
+}
