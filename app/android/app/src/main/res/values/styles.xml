@@ -1,0 +1,15 @@
+<resources>
+  <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
+    <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+    <item name="android:windowBackground">@color/page</item>
+    <item name="android:statusBarColor">@android:color/transparent</item>
+    <item name="android:navigationBarColor">@android:color/transparent</item>
+    <item name="colorPrimary">@color/orange</item>
+    <item name="colorAccent">@color/accent</item>
+  </style>
+  <style name="BootTheme" parent="Theme.BootSplash">
+    <item name="bootSplashBackground">@color/page</item>
+    <item name="bootSplashLogo">@drawable/splash_logo</item>
+    <item name="postBootSplashTheme">@style/AppTheme</item>
+  </style>
+</resources>
