@@ -55,7 +55,7 @@ export const placeFields = z.object({
 });
 export type PlaceFields = z.output<typeof placeFields>;
 
-export function checkEventDates(
+function checkEventDates(
   { kind, startsAt, endsAt }: Pick<PlaceFields, 'kind' | 'startsAt' | 'endsAt'>,
   context: z.RefinementCtx,
 ): void {
@@ -71,6 +71,11 @@ export const newPlaceSchema = placeFields
   .extend({ id: id.optional() })
   .superRefine(checkEventDates);
 export type NewPlace = z.input<typeof newPlaceSchema>;
+
+/** An imported place may lack a name. */
+export const storedPlaceSchema = placeFields
+  .extend({ name: line({ ...PLACE_LIMITS.name, min: 0 }, 'place_name_length') })
+  .superRefine(checkEventDates);
 
 const kindList = z
   .string()

@@ -20,6 +20,11 @@ export function centreOf(bounds: Bounds): Point {
   };
 }
 
+export function contains({ south, west, north, east }: Bounds, { lat, lng }: Point): boolean {
+  const isBetweenSides = west > east ? lng >= west || lng <= east : lng >= west && lng <= east;
+  return isBetweenSides && lat >= south && lat <= north;
+}
+
 /** From a centre and a size in degrees, as map views report them. */
 export function boundsAt(centre: Point, height: number, width: number): Bounds {
   const isAllAround = width >= 360;

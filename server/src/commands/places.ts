@@ -1,3 +1,57 @@
+import { readFile, stat } from 'node:fs/promises';
+import { PLACE_KINDS } from '@giveaway/core';
 import type { Command } from 'commander';
+import { readKind } from '../places/import/cells';
+import { readPlaces } from '../places/import/read-places';
+import { ImportError } from '../places/import/sheet';
+import { storePlaces } from '../places/import/store-places';
+import { withContext } from './with-context';
 
-export function addPlacesCommands(_program: Command): void {}
+const MAX_MEGABYTES = 20;
+
+interface ImportOptions {
+  kind?: string;
+  encoding: string;
+}
+
+async function readText(file: string, encoding: string): Promise<string> {
+  if ((await stat(file)).size > MAX_MEGABYTES * 1024 * 1024) {
+    throw new ImportError(`The file is larger than ${MAX_MEGABYTES} MB. Split it.`);
+  }
+  const decoder = new TextDecoder(encoding, { fatal: true });
+  const bytes = await readFile(file);
+  try {
+    // Without `stream`, Node 20 reads windows-1252 as Latin-1 and loses dashes and quotes.
+    return decoder.decode(bytes, { stream: true });
+  } catch {
+    throw new ImportError(
+      `The file is not ${encoding} text. Save it as "CSV UTF-8", or name its encoding: --encoding windows-1252.`,
+    );
+  }
+}
+
+async function importPlaces(file: string, { kind, encoding }: ImportOptions): Promise<void> {
+  try {
+    const places = readPlaces(await readText(file, encoding), kind ? readKind(kind) : undefined);
+    await withContext(async ctx => {
+      const added = await ctx.transact(tx => storePlaces(tx, places));
+      console.log(`Places added: ${added}. Already known: ${places.length - added}.`);
+    });
+  } catch (error) {
+    if (error instanceof ImportError)
+      error.message = `Nothing was imported from ${file}:\n${error.message}`;
+    throw error;
+  }
+}
+
+export function addPlacesCommands(program: Command): void {
+  program
+    .command('places')
+    .description('fill the map with places')
+    .command('import')
+    .description('add the places of a CSV file; importing it again adds nothing twice')
+    .argument('<file>')
+    .option('--kind <kind>', `for rows that name none: ${PLACE_KINDS.join(', ')}`)
+    .option('--encoding <name>', 'how the file is encoded', 'utf-8')
+    .action(importPlaces);
+}

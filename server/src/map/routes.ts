@@ -1,3 +1,57 @@
+import type { Locale, TownResult } from '@giveaway/core';
 import type { Api } from '../http/api';
+import { placesNamed } from '../places/queries';
+import { builtPath, workerFile } from '../platform/paths';
+import { seqBefore } from '../platform/records';
+import { postsInView } from './posts-in-view';
+import { checkedStreetFile } from './street-file';
+import { TileService } from './tile-service';
+import { countryName, TownList } from './town-list';
 
-export function registerMap(_api: Api): void {}
+const TOWN_RESULTS = 5;
+const PLACE_RESULTS = 3;
+const TILE_CACHING = 'public, max-age=86400, stale-while-revalidate=2592000';
+const NEAR: Record<Locale, string> = { en: 'near', de: 'bei' };
+
+function findTowns(towns: TownList, typed: string, locale: Locale): TownResult[] {
+  return towns.search(typed, TOWN_RESULTS).map(town => {
+    const neighbour = towns.largerNeighbour(town);
+    const near = neighbour ? `${NEAR[locale]} ${neighbour.name}, ` : '';
+    const state = /^[A-Z]{2,3}$/.test(town.region) ? `${town.region}, ` : '';
+    return { ...town, kind: 'town', detail: near + state + countryName(town.country, locale) };
+  });
+}
+
+export async function registerMap({ ctx, fastify, route }: Api): Promise<void> {
+  const mapDataDir = builtPath('map');
+  const streetFile = await checkedStreetFile(ctx.settings.MAP_FILE);
+  const tiles = new TileService(workerFile('tile'), { mapDataDir, streetFile });
+  let towns: TownList | undefined;
+  fastify.addHook('onClose', async () => {
+    towns?.close();
+    await tiles.close();
+  });
+
+  route('mapTile', async ({ params, reply }) => {
+    const png = await tiles.get(params);
+    // Android's web view shows tiles in a page that has no origin.
+    return reply
+      .type('image/png')
+      .headers({ 'cache-control': TILE_CACHING, 'cross-origin-resource-policy': 'cross-origin' })
+      .send(png);
+  });
+
+  route('searchTowns', async ({ query: { q, locale } }) => {
+    towns ??= new TownList(mapDataDir);
+    const places = (await placesNamed(ctx, q, PLACE_RESULTS)).map(place => ({
+      ...place,
+      kind: 'place' as const,
+      detail: place.addressText,
+    }));
+    return { items: [...findTowns(towns, q, locale), ...places], nextCursor: null };
+  });
+
+  route('mapPosts', ({ viewer, query }) =>
+    postsInView(ctx, viewer, query, seqBefore(query.cursor)),
+  );
+}

@@ -1,5 +1,6 @@
 import { open } from 'node:fs/promises';
 import { PMTiles, TileType, type Header, type RangeResponse } from 'pmtiles';
+import { SettingError } from '../platform/settings';
 
 export interface StreetFile {
   archive: PMTiles;
@@ -25,7 +26,7 @@ export async function openStreetFile(path: string): Promise<StreetFile> {
 }
 
 /** Says what keeps the file from being drawn, as the end of a sentence about it. */
-export async function streetFileFault(path: string): Promise<string | undefined> {
+async function faultOf(path: string): Promise<string | undefined> {
   try {
     const { archive, header } = await openStreetFile(path);
     if (header.tileType !== TileType.Mvt) return 'holds pictures, not vector tiles';
@@ -40,4 +41,10 @@ export async function streetFileFault(path: string): Promise<string | undefined>
     if (code === 'ENOENT') return 'does not exist';
     return syscall ? `cannot be read (${code})` : 'is not a PMTiles file';
   }
+}
+
+export async function checkedStreetFile(path: string | undefined): Promise<string | undefined> {
+  const fault = path && (await faultOf(path));
+  if (fault) throw new SettingError('MAP_FILE', `${path} ${fault}`);
+  return path;
 }

@@ -1,0 +1,19 @@
+// The phone's storage is a real folder, made anew for each test file.
+jest.mock('@dr.pogodin/react-native-fs', () => {
+  const { existsSync, mkdtempSync, promises: fs, rmSync } = require('node:fs');
+  const { tmpdir } = require('node:os');
+  const root = mkdtempSync(`${tmpdir()}/giveaway-phone-`);
+  global.removePhoneStorage = () => rmSync(root, { recursive: true, force: true });
+  return {
+    CachesDirectoryPath: `${root}/caches`,
+    DocumentDirectoryPath: `${root}/documents`,
+    exists: async path => existsSync(path),
+    mkdir: async path => void (await fs.mkdir(path, { recursive: true })),
+    readFile: (path, encoding = 'utf8') => fs.readFile(path, encoding),
+    writeFile: (path, content, encoding = 'utf8') => fs.writeFile(path, content, encoding),
+    copyFile: (from, to) => fs.copyFile(from, to),
+    unlink: path => fs.rm(path, { recursive: true }),
+  };
+});
+
+afterAll(() => global.removePhoneStorage?.());

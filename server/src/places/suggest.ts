@@ -1,0 +1,33 @@
+import { randomUUID } from 'node:crypto';
+import { ApiError, PLACE_LIMITS, type Received } from '@giveaway/core';
+import type { PlaceRow } from '../db/tables/places';
+import { isRepeat } from '../platform/records';
+import type { Tx } from '../platform/transaction';
+import { toColumns } from './rows';
+
+export async function suggestPlace(
+  tx: Tx,
+  userId: string,
+  { id = randomUUID(), ...fields }: Received<'suggestPlace', 'body'>,
+): Promise<PlaceRow> {
+  const places = tx.db.selectFrom('places');
+  const earlier = await places.selectAll().where('id', '=', id).executeTakeFirst();
+  if (earlier && isRepeat(earlier.suggestedBy, userId)) return earlier;
+
+  const content = toColumns(fields);
+  if (content.shownUntil <= tx.now()) {
+    throw new ApiError('event_over', fields.endsAt ? 'endsAt' : 'startsAt');
+  }
+  const waiting = await places
+    .select('seq')
+    .where('suggestedBy', '=', userId)
+    .where('status', '=', 'suggested')
+    .execute();
+  if (waiting.length >= PLACE_LIMITS.openSuggestions) throw new ApiError('suggestion_limit');
+
+  return tx.db
+    .insertInto('places')
+    .values({ ...content, id, status: 'suggested', suggestedBy: userId, createdAt: tx.now() })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
