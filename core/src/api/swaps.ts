@@ -1,3 +1,81 @@
+import * as z from 'zod';
+import { id, idParams, line, pageOf, pageQuery, refusal, timestamp } from '../fields';
+import { LIMITS } from '../limits';
+import { personSchema } from './accounts';
+import { postSchema } from './posts';
 import type { RouteTable } from './route';
 
-export const swapRoutes = {} as const satisfies RouteTable;
+export const SWAP_STATUSES = ['pending', 'accepted', 'declined', 'withdrawn'] as const;
+export type SwapStatus = (typeof SWAP_STATUSES)[number];
+
+export const swapProposalSchema = z.object({
+  id: z.string(),
+  postId: z.string(),
+  ownerId: z.string(),
+  proposerId: z.string(),
+  proposer: personSchema,
+  conversationId: z.string(),
+  offeredPostId: z.string().nullable(),
+  /** Null for free text, and once the caller may no longer see the offered post. */
+  offeredPost: postSchema.nullable(),
+  offeredText: z.string().nullable(),
+  status: z.enum(SWAP_STATUSES),
+  createdAt: timestamp,
+});
+export type SwapProposal = z.infer<typeof swapProposalSchema>;
+
+export const newSwapProposalSchema = z
+  .object({
+    id: id.optional(),
+    offeredPostId: id.nullish(),
+    offeredText: line({ ...LIMITS.wantsInExchange, min: 0 }, 'offer_length').nullish(),
+  })
+  .refine(body => Boolean(body.offeredPostId) !== Boolean(body.offeredText), {
+    ...refusal('offer_required'),
+    path: ['offeredText'],
+  });
+
+const onOne = { access: 'neighbour', params: idParams, response: swapProposalSchema } as const;
+
+export const swapRoutes = {
+  proposeSwap: {
+    ...onOne,
+    method: 'POST',
+    path: '/posts/:id/swap-proposals',
+    summary: 'Offer one of my active posts, or free text, for a swap or give post',
+    body: newSwapProposalSchema,
+  },
+  swapProposals: {
+    method: 'GET',
+    path: '/posts/:id/swap-proposals',
+    access: 'neighbour',
+    summary: 'Pending and accepted proposals: all for the owner, my own for anyone else',
+    params: idParams,
+    query: pageQuery,
+    response: pageOf(swapProposalSchema),
+  },
+  getSwapProposal: {
+    ...onOne,
+    method: 'GET',
+    path: '/swap-proposals/:id',
+    summary: 'A proposal that I made or received',
+  },
+  acceptSwap: {
+    ...onOne,
+    method: 'POST',
+    path: '/swap-proposals/:id/accept',
+    summary: 'For the owner: reserve both posts, and decline competing proposals',
+  },
+  declineSwap: {
+    ...onOne,
+    method: 'POST',
+    path: '/swap-proposals/:id/decline',
+    summary: 'For the owner: decline a pending proposal',
+  },
+  withdrawSwap: {
+    ...onOne,
+    method: 'POST',
+    path: '/swap-proposals/:id/withdraw',
+    summary: 'For the proposer: take a proposal back, until the handover',
+  },
+} as const satisfies RouteTable;

@@ -1,4 +1,5 @@
-import type { Generated } from 'kysely';
+import type { GroupKind, MembershipStatus } from '@giveaway/core';
+import type { Generated, Selectable } from 'kysely';
 import type { Flag } from '../columns';
 
 export interface GroupTables {
@@ -6,16 +7,23 @@ export interface GroupTables {
     seq: Generated<number>;
     id: string;
     name: string;
-    kind: 'club' | 'neighbourhood' | 'foodsaving';
+    /** The name without case, accents or spacing, for search. */
+    nameKey: Generated<string>;
+    kind: GroupKind;
     description: string;
+    memberCount: Generated<number>;
     createdAt: number;
   };
   memberships: {
     seq: Generated<number>;
     groupId: string;
     userId: string;
-    status: 'pending' | 'member' | 'removed';
+    status: MembershipStatus;
     isAdmin: Generated<Flag>;
+    message: Generated<string>;
     createdAt: number;
   };
 }
+
+export type GroupRow = Selectable<GroupTables['groups']>;
+export type MembershipRow = Selectable<GroupTables['memberships']>;
