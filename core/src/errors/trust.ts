@@ -1,3 +1,25 @@
 import type { ErrorTable } from './table';
 
-export const trustErrors = {} as const satisfies ErrorTable;
+export const trustErrors = {
+  reason_required: { status: 400, en: 'Choose a reason', de: 'Wähle einen Grund' },
+  report_length: {
+    status: 400,
+    en: 'Use at most 1,000 characters',
+    de: 'Verwende höchstens 1.000 Zeichen',
+  },
+  about_yourself: {
+    status: 400,
+    en: 'You cannot block or report yourself.',
+    de: 'Du kannst dich nicht selbst blockieren oder melden.',
+  },
+  report_limit: {
+    status: 409,
+    en: 'You have sent 50 reports in one day. Please go on tomorrow.',
+    de: 'Du hast an einem Tag 50 Meldungen gesendet. Bitte mach morgen weiter.',
+  },
+  not_a_post: {
+    status: 409,
+    en: 'Only posts can be hidden.',
+    de: 'Nur Beiträge können ausgeblendet werden.',
+  },
+} as const satisfies ErrorTable;

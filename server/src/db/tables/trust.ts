@@ -1,1 +1,53 @@
-export type TrustTables = Record<never, never>;
+import type { ActionKind, ReportReason, ReportStatus, ReportTarget } from '@giveaway/core';
+import type { Generated, Selectable } from 'kysely';
+
+interface ReportsTable {
+  seq: Generated<number>;
+  id: string;
+  reporterId: string;
+  /** The author of what was reported. */
+  subjectId: string;
+  targetType: ReportTarget;
+  targetId: string;
+  reason: ReportReason;
+  text: string;
+  status: Generated<ReportStatus>;
+  /** JSON. */
+  snapshot: string | null;
+  /** A hash of the snapshot, which tells later whether the target has changed. */
+  version: string | null;
+  /** The action that closed it. */
+  actionId: string | null;
+  createdAt: number;
+  closedAt: number | null;
+}
+export type ReportRow = Selectable<ReportsTable>;
+
+interface ModerationActionsTable {
+  seq: Generated<number>;
+  id: string;
+  kind: ActionKind;
+  actorId: string | null;
+  subjectId: string | null;
+  targetId: string;
+  reason: ReportReason | null;
+  /** What undo puts back: a post's status, or a place's columns as JSON. */
+  previous: string | null;
+  createdAt: number;
+  undoneAt: number | null;
+  undoneById: string | null;
+}
+export type ActionRow = Selectable<ModerationActionsTable>;
+
+export interface TrustTables {
+  reports: ReportsTable;
+  moderationActions: ModerationActionsTable;
+  /** All that stays of a deleted account, so that rejoining escapes no suspension or block. */
+  formerAccounts: {
+    userId: string;
+    emailHash: string;
+    /** The account that has since joined with the same address. */
+    successorId: string | null;
+    deletedAt: number;
+  };
+}

@@ -1,0 +1,126 @@
+import {
+  newReportSchema,
+  REPORT_REASONS,
+  type ReportReason,
+  type ReportTarget,
+} from '@giveaway/core';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
+import {
+  Button,
+  ChoiceRow,
+  Column,
+  confirm,
+  EmptyState,
+  Field,
+  InlineError,
+  SheetContent,
+  TextField,
+} from '../../components';
+import { useForm } from '../../libs/hooks/useForm';
+import { useT } from '../../libs/i18n';
+import { makeStyles, radius, readable } from '../../libs/theme';
+import { useApiMutation } from '../../services/api';
+import { newId } from '../../services/device.service';
+
+export interface ReportSheetProps {
+  targetType: ReportTarget;
+  targetId: string;
+  onClosed: () => void;
+}
+
+export default function ReportSheet({ onClosed, ...target }: ReportSheetProps): ReactElement {
+  const t = useT();
+  const styles = useStyles();
+  const sheet = useRef<ActionSheetRef>(null);
+  const [id] = useState(newId);
+  const form = useForm(newReportSchema, {
+    ...target,
+    id,
+    reason: undefined as ReportReason | undefined,
+    text: '',
+  });
+  const report = useApiMutation('createReport');
+  const title = t(`safety.report.${target.targetType}`);
+  const wouldLoseText = !report.isSuccess && form.values.text.trim() !== '';
+
+  useEffect(() => sheet.current?.show(), []);
+
+  async function close(): Promise<void> {
+    const question = {
+      title: t('common.discard.question'),
+      confirmLabel: t('common.discard.confirm'),
+      cancelLabel: t('common.discard.keep'),
+    };
+    if (!wouldLoseText || (await confirm(question))) onClosed();
+  }
+
+  return (
+    <ActionSheet
+      ref={sheet}
+      onClose={onClosed}
+      closeOnTouchBackdrop={!wouldLoseText}
+      closeOnPressBack={!wouldLoseText}
+      containerStyle={styles.sheet}
+    >
+      {report.isSuccess ? (
+        <SheetContent
+          title={title}
+          onClose={onClosed}
+          footer={<Button label={t('common.done')} onPress={onClosed} />}
+        >
+          <Column role="status">
+            <EmptyState
+              icon="shield-check-outline"
+              title={t('safety.sentTitle')}
+              hint={t('safety.sentHint')}
+            />
+          </Column>
+        </SheetContent>
+      ) : (
+        <SheetContent
+          title={title}
+          onClose={close}
+          footer={
+            <>
+              <InlineError error={form.error} />
+              <Button
+                label={t('safety.send')}
+                busy={form.busy}
+                onPress={form.submit(body => report.mutateAsync({ body }))}
+              />
+            </>
+          }
+        >
+          <Field label={t('safety.reason')} error={form.errorOf('reason')}>
+            <Column role="radiogroup" aria-label={t('safety.reason')}>
+              {REPORT_REASONS.map(reason => (
+                <ChoiceRow
+                  key={reason}
+                  label={t(`safety.reasons.${reason}`)}
+                  selected={form.values.reason === reason}
+                  onPress={() => form.set({ reason })}
+                />
+              ))}
+            </Column>
+          </Field>
+          <TextField
+            label={t('safety.details')}
+            hint={t('safety.detailsHint')}
+            multiline
+            {...form.field('text')}
+          />
+        </SheetContent>
+      )}
+    </ActionSheet>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  sheet: {
+    ...readable,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.page,
+  },
+}));
