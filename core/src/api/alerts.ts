@@ -7,7 +7,6 @@ import {
   pageOf,
   pageQuery,
   queryFlag,
-  queryNumber,
   radiusKm,
   refusal,
   timestamp,
@@ -88,8 +87,8 @@ export const newAlertSchema = alertFields.extend({
 export type NewAlert = z.input<typeof newAlertSchema>;
 
 const previewQuery = feedQuerySchema
-  .pick({ geohash5: true })
-  .extend({ q: keywordsField, radiusKm: queryNumber(radiusKm).optional() });
+  .pick({ geohash5: true, radiusKm: true, cursor: true })
+  .extend({ q: keywordsField });
 
 export const alertRoutes = {
   alerts: {
@@ -128,7 +127,7 @@ export const alertRoutes = {
     method: 'GET',
     path: '/matches',
     access: 'neighbour',
-    summary: 'Posts that my alerts matched, each once, newest post first',
+    summary: 'Posts that my alerts matched, each once, newest match first',
     query: pageQuery.extend({ alertId: id.optional(), loose: queryFlag.optional() }),
     response: pageOf(matchSchema),
   },

@@ -1,14 +1,18 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import {
+  centreOfGeohash,
+  geohash5Of,
   metresBetween,
   type Category,
   type Page,
   type Point,
   type Post,
   type PostType,
+  type Received,
 } from '@giveaway/core';
 import { newestInCells } from '../db/newest-in-cells';
-import { PAGE_PROBE, toPage } from '../platform/records';
+import type { Neighbour } from '../http/viewer';
+import { PAGE_PROBE, seqBefore, toPage } from '../platform/records';
 import type { Scope } from '../platform/transaction';
 import { postListedFor } from '../visibility/posts';
 import { cellColumnFor, POST_GRIDS } from './place';
@@ -26,6 +30,25 @@ export interface NearbyQuery {
   before: number;
   type?: PostType;
   category?: Category;
+}
+
+/** The app knows only its fuzzed home, so that point's cell also means "from home". */
+function centreFor({ home, approxHomeLat, approxHomeLng }: Neighbour, geohash5?: string): Point {
+  if (!geohash5) return home;
+  const homes = [home, { lat: approxHomeLat ?? home.lat, lng: approxHomeLng ?? home.lng }];
+  return homes.some(point => geohash5Of(point) === geohash5) ? home : centreOfGeohash(geohash5);
+}
+
+/** Where a request looks: around home and within the person's radius, unless it says otherwise. */
+export function nearbyFor(viewer: Neighbour, query: Received<'feed', 'query'>): NearbyQuery {
+  return {
+    viewerId: viewer.id,
+    centre: centreFor(viewer, query.geohash5),
+    radiusKm: query.radiusKm ?? viewer.radiusKm,
+    before: seqBefore(query.cursor),
+    type: query.type,
+    category: query.category,
+  };
 }
 
 /** The `seq` of listed posts in the circle, newest first, in batches of bounded cost. */

@@ -1,3 +1,4 @@
+import { saveWantedAlert } from '../alerts/write';
 import type { Api } from '../http/api';
 import { selectPosts, toPost } from '../posts/queries';
 import { createPost } from '../posts/write';
@@ -9,7 +10,8 @@ export function registerPublishing({ ctx, route }: Api): void {
       const { seq } = await createPost(tx, viewer, body, ctx.random);
       // Read without the visibility rule: a repeat also answers for a post deleted since.
       const post = await selectPosts(tx).where('posts.seq', '=', seq).executeTakeFirstOrThrow();
-      return toPost(post, viewer, tx.now());
+      const alertRefusal = body.alert && (await saveWantedAlert(tx, viewer, post, body.alert));
+      return { ...toPost(post, viewer, tx.now()), alertRefusal };
     }),
   );
 }

@@ -1,3 +1,27 @@
 import type { Api } from '../http/api';
+import { postChanged } from '../posts/lifecycle';
+import { nearbyFor } from '../posts/nearby';
+import { followPost, indexPosts } from './post-index';
+import { offersFor, wantedFor } from './previews';
+import { keepIndexCurrent, REINDEX_BATCH } from './rebuild';
 
-export function registerSearch(_api: Api): void {}
+export async function registerSearch({ ctx, route }: Api): Promise<void> {
+  route('previewOffers', ({ viewer, query }) => offersFor(ctx, nearbyFor(viewer, query), query.q));
+  route('previewWanted', ({ viewer, query }) => wantedFor(ctx, nearbyFor(viewer, query), query.q));
+
+  ctx.events.on(postChanged, followPost);
+  await keepIndexCurrent(ctx, 'posts', async (tx, afterSeq) => {
+    const posts = await tx.db
+      .selectFrom('posts')
+      .select(['seq', 'title', 'description', 'largeCell', 'listed'])
+      .where('seq', '>', afterSeq)
+      .orderBy('seq')
+      .limit(REINDEX_BATCH)
+      .execute();
+    await indexPosts(
+      tx,
+      posts.filter(post => post.listed),
+    );
+    return posts.at(-1)?.seq;
+  });
+}

@@ -1,15 +1,38 @@
 import type { Page, Post } from '@giveaway/core';
 import type { Scope } from '../platform/transaction';
-import { pageOfCandidates, scanNearby, type NearbyQuery } from '../posts/nearby';
+import { pageOfCandidates, type NearbyQuery } from '../posts/nearby';
+import type { PostWithOwner } from '../posts/queries';
+import { scanPlan } from './candidates';
+import { match, readQuery, readText, type Found, type Query } from './matcher';
+import { loosePlanFor, planFor } from './plans';
 
-export function searchPosts(
+export interface Search {
+  query: Query;
+  /** Looks for the loose matches in place of the others. */
+  loose: boolean;
+  /** Has the last word on each match. */
+  accepts?: (post: PostWithOwner, found: Found) => boolean;
+}
+
+/** A page of the posts nearby that the viewer may see and the query matches. */
+export async function findPosts(
   scope: Scope,
   nearby: NearbyQuery,
-  search: { keywords: string; loose: boolean },
+  { query, loose, accepts = () => true }: Search,
 ): Promise<Page<Post>> {
-  const keywords = search.keywords.toLowerCase().split(' ');
-  return pageOfCandidates(scope, nearby, scanNearby(scope, nearby), post => {
-    const text = `${post.title} ${post.description}`.toLowerCase();
-    return !search.loose && keywords.every(keyword => text.includes(keyword));
+  const plan = loose ? await loosePlanFor(scope, query) : planFor(scope, query);
+  return pageOfCandidates(scope, nearby, scanPlan(scope, nearby, plan), post => {
+    const found = match(query, readText(post.title, post.description));
+    return found?.loose === loose && accepts(post, found);
   });
+}
+
+export async function searchPosts(
+  scope: Scope,
+  nearby: NearbyQuery,
+  { keywords, loose }: { keywords: string; loose: boolean },
+): Promise<Page<Post>> {
+  const query = readQuery(keywords);
+  if (query.keywords.length === 0) return { items: [], nextCursor: null };
+  return findPosts(scope, nearby, { query, loose });
 }

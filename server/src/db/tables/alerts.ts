@@ -1,1 +1,54 @@
-export type AlertTables = Record<never, never>;
+import type { Category } from '@giveaway/core';
+import type { Generated, Selectable } from 'kysely';
+import type { Flag } from '../columns';
+
+interface AlertsTable {
+  seq: Generated<number>;
+  id: string;
+  userId: string;
+  /** The Wanted post that it belongs to. */
+  postId: string | null;
+  keywords: string;
+  exclude: string;
+  similar: Flag;
+  category: Category | null;
+  /** A JSON array. */
+  types: string;
+  radiusKm: number;
+  centerLat: number;
+  centerLng: number;
+  enabled: Flag;
+  lastNotifiedAt: number | null;
+  lastMatchAt: number | null;
+  /** When it began to look for what it looks for now. Older posts are listed without a push. */
+  watchingSince: number;
+  createdAt: number;
+}
+export type AlertRow = Selectable<AlertsTable>;
+
+export interface AlertTables {
+  alerts: AlertsTable;
+  /** Enabled alerts by term and area. `x`, `y` and `z` are metres from the Earth's centre. */
+  alertTerms: {
+    term: number;
+    cell: number;
+    alertSeq: number;
+    x: number;
+    y: number;
+    z: number;
+    metres: number;
+  };
+  /** One row per person and post. It outlives the alerts, so that nothing is announced twice. */
+  matches: {
+    seq: Generated<number>;
+    userId: string;
+    postSeq: number;
+    /** The one push was sent, or forgone for good. */
+    settled: Flag;
+    notifiedAt: number | null;
+    dismissed: Generated<Flag>;
+    createdAt: number;
+  };
+  /** Which alerts found a post, and by which word. */
+  matchReasons: { postSeq: number; userId: string; alertSeq: number; loose: Flag; word: string };
+}

@@ -1,4 +1,5 @@
 export { match, type Found } from './match';
-export { readQuery, type Keyword, type Query } from './query';
+export { leadsOf, readQuery, type Keyword, type Query } from './query';
 export type { Term } from './terms';
 export { readText, type Text } from './text';
+export { matcherVersion } from './version';

@@ -75,3 +75,12 @@ export function readQuery(
     .map(fold);
   return { keywords, literals, excluded };
 }
+
+/** Lists of terms such that a text with the keyword has at least one term of each list. */
+export function leadsOf({ terms, splits }: Keyword): Term[][] {
+  if (splits.length === 0) return [terms];
+  return [
+    [...terms, ...splits.flatMap(([first]) => first)],
+    [...terms, ...splits.flatMap(([, last]) => last)],
+  ];
+}

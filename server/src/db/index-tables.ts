@@ -1,0 +1,92 @@
+import {
+  sql,
+  type CreateTableBuilder,
+  type Expression,
+  type RawBuilder,
+  type SqlBool,
+} from 'kysely';
+import type { Engine, Migrating } from './columns';
+import type { Db, Tables } from './database';
+
+interface Connection {
+  db: Db;
+  engine: Engine;
+}
+
+type IndexTable = 'postTerms' | 'wordPieces' | 'alertTerms';
+
+/** A table of whole numbers that is read by its key alone, so SQLite stores nothing but that. */
+export function indexTable(
+  { db, engine }: Migrating,
+  name: IndexTable,
+  key: string[],
+  others: string[] = [],
+): CreateTableBuilder<string, string> {
+  const empty: CreateTableBuilder<string, string> = db.schema.createTable(name);
+  const table = [...key, ...others]
+    .reduce((built, column) => built.addColumn(column, 'bigint', type => type.notNull()), empty)
+    .addPrimaryKeyConstraint(`${name}_key`, key);
+  return engine === 'sqlite' ? table.modifyEnd(sql`without rowid`) : table;
+}
+
+/** A list of any length as one parameter, so that the statement's text never varies. */
+export function isAmong(
+  engine: Engine,
+  column: Expression<unknown>,
+  numbers: number[],
+): RawBuilder<SqlBool> {
+  return engine === 'sqlite'
+    ? sql`${column} in (select value from json_each(${JSON.stringify(numbers)}))`
+    : sql`${column} = any(${numbers}::bigint[])`;
+}
+
+function rowsAsSelect(
+  engine: Engine,
+  rows: Record<string, number>[],
+  columns: string[],
+): RawBuilder<unknown> {
+  if (engine === 'postgres') {
+    const lists = columns.map(column => sql`${rows.map(row => row[column])}::bigint[]`);
+    return sql`select * from unnest(${sql.join(lists)})`;
+  }
+  const values = columns.map((_, index) => sql`value ->> ${sql.lit(index)}`);
+  const json = JSON.stringify(rows.map(row => columns.map(column => row[column])));
+  return sql`select ${sql.join(values)} from json_each(${json}) where true`;
+}
+
+export async function addRows<Name extends IndexTable>(
+  { db, engine }: Connection,
+  table: Name,
+  rows: Tables[Name][],
+): Promise<void> {
+  if (!rows[0]) return;
+  const columns = Object.keys(rows[0]);
+  await sql`insert into ${sql.table(table)} (${sql.join(columns.map(column => sql.id(column)))})
+    ${rowsAsSelect(engine, rows, columns)} on conflict do nothing`.execute(db);
+}
+
+export interface TermScan {
+  terms: number[];
+  cells: number[];
+  before: number;
+  count: number;
+}
+
+/** The `seq` of the newest posts with any of the terms, once per term, at a cost that `count` bounds. */
+export async function newestWithTerms(
+  { db, engine }: Connection,
+  { terms, cells, before, count }: TermScan,
+): Promise<number[]> {
+  // As in `newestInCells`, SQLite leaves each list early by itself and PostgreSQL has to be told.
+  const query =
+    engine === 'sqlite'
+      ? sql<{ seq: number }>`select seq from "postTerms"
+          where ${isAmong(engine, sql`term`, terms)} and ${isAmong(engine, sql`cell`, cells)}
+          and seq < ${before} order by seq desc limit ${sql.lit(count)}`
+      : sql<{ seq: number }>`select newest.seq
+          from unnest(${terms}::bigint[]) as asked(term), unnest(${cells}::bigint[]) as near(cell),
+          lateral (select seq from "postTerms" where term = asked.term and cell = near.cell
+            and seq < ${before} order by seq desc limit ${count}) as newest
+          order by seq desc limit ${count}`;
+  return (await query.execute(db)).rows.map(row => row.seq);
+}

@@ -1,0 +1,76 @@
+import { sql } from 'kysely';
+import { addRows, isAmong } from '../db/index-tables';
+import type { PostRow } from '../db/tables/posts';
+import type { Scope } from '../platform/transaction';
+import type { PostChange } from '../posts/lifecycle';
+import { hashTerm, piecesOf } from './hashing';
+import { readText } from './matcher';
+
+export type IndexedPost = Pick<PostRow, 'seq' | 'title' | 'description' | 'largeCell'>;
+
+const LONGEST_PIECE = 4;
+
+export async function indexPosts(scope: Scope, posts: IndexedPost[]): Promise<void> {
+  const spellings = new Map<string, string>();
+  const rows = posts.flatMap(({ seq, title, description, largeCell }) => {
+    const { terms, tokens } = readText(title, description);
+    for (const token of tokens) spellings.set(token.folded, token.spelling);
+    return [...terms.keys()].map(term => ({ term: hashTerm(term), cell: largeCell, seq }));
+  });
+  // In key order, inserts touch each page once and parallel ones cannot deadlock.
+  rows.sort((one, other) => one.term - other.term || one.cell - other.cell);
+  await addRows(scope, 'postTerms', rows);
+
+  const pieces = [...spellings].flatMap(([word, spelling]) =>
+    [...new Set(piecesOf(word, LONGEST_PIECE))].map(piece => ({
+      piece: hashTerm(piece),
+      term: hashTerm(spelling),
+    })),
+  );
+  pieces.sort((one, other) => one.piece - other.piece || one.term - other.term);
+  await addRows(scope, 'wordPieces', pieces);
+}
+
+async function unindexPost({ db, engine }: Scope, post: IndexedPost): Promise<void> {
+  const terms = [...readText(post.title, post.description).terms.keys()].map(hashTerm);
+  await db
+    .deleteFrom('postTerms')
+    .where(isAmong(engine, sql`term`, terms))
+    .where('cell', '=', post.largeCell)
+    .where('seq', '=', post.seq)
+    .execute();
+}
+
+/** Keeps exactly the listed posts in the index, in the transaction that changes them. */
+export async function followPost({ before, after }: PostChange, scope: Scope): Promise<void> {
+  const columns = ['listed', 'title', 'description', 'largeCell'] as const;
+  if (columns.every(column => before?.[column] === after[column])) return;
+  if (before?.listed) await unindexPost(scope, before);
+  if (after.listed) await indexPosts(scope, [after]);
+}
+
+/** The terms of all words that may hold the needle, or null if there are more than `most`. */
+export async function wordsHolding(
+  scope: Scope,
+  needle: string,
+  most: number,
+): Promise<number[] | null> {
+  const middle = Math.max(0, Math.floor((needle.length - LONGEST_PIECE) / 2));
+  const [piece = 0, ...others] = [
+    needle.slice(middle, middle + LONGEST_PIECE),
+    needle.slice(0, LONGEST_PIECE),
+    needle.slice(-LONGEST_PIECE),
+  ].map(hashTerm);
+  const holdsToo = others.map(
+    other => sql<boolean>`exists (select 1 from "wordPieces" as also
+      where also.piece = ${other} and also.term = "wordPieces".term)`,
+  );
+  const words = await scope.db
+    .selectFrom('wordPieces')
+    .select('term')
+    .where('piece', '=', piece)
+    .$if(needle.length > LONGEST_PIECE, query => query.where(word => word.and(holdsToo)))
+    .limit(most + 1)
+    .execute();
+  return words.length > most ? null : words.map(word => word.term);
+}

@@ -1,0 +1,42 @@
+import { isOffer, type Page, type Post } from '@giveaway/core';
+import { isFiller, isOnlyFiller, suggestKeywords } from '@giveaway/core/words';
+import { sql } from 'kysely';
+import type { Scope } from '../platform/transaction';
+import { pageOfCandidates, type NearbyQuery } from '../posts/nearby';
+import { scanPlan } from './candidates';
+import { hashTerm } from './hashing';
+import { match, readQuery, readText } from './matcher';
+import { findPosts } from './search-posts';
+
+const NOTHING: Page<Post> = { items: [], nextCursor: null };
+
+/** Other people's offers that an alert with these keywords would match. */
+export async function offersFor(
+  scope: Scope,
+  nearby: NearbyQuery,
+  keywords: string,
+): Promise<Page<Post>> {
+  if (isOnlyFiller(keywords)) return NOTHING;
+  return findPosts(scope, nearby, {
+    query: readQuery(keywords),
+    loose: false,
+    accepts: post => isOffer(post.type) && post.ownerId !== nearby.viewerId,
+  });
+}
+
+/** Other people's Wanted posts that ask for this thing, going by their public titles alone. */
+export async function wantedFor(
+  scope: Scope,
+  around: NearbyQuery,
+  title: string,
+): Promise<Page<Post>> {
+  const nearby = { ...around, type: 'wanted' } as const;
+  const offer = readText(title);
+  const terms = [...offer.terms.keys()].filter(term => !isFiller(term)).map(hashTerm);
+  const candidates = scanPlan(scope, nearby, { leads: [terms], condition: sql`1 = 1` });
+  return pageOfCandidates(scope, nearby, candidates, post => {
+    const keywords = suggestKeywords(post.title).join(' ');
+    if (keywords === '' || post.ownerId === nearby.viewerId) return false;
+    return match(readQuery(keywords), offer)?.loose === false;
+  });
+}
