@@ -62,7 +62,13 @@ export async function setPost(town, id: string, changes) {
 export async function groupOf(town, member: Client) {
   const { db } = town.ctx;
   const id = randomUUID();
-  await db.insertInto('groups').values({ id, name: 'Test club', kind: 'club', description: '', createdAt: 0 }).execute();
-  await db.insertInto('memberships').values({ groupId: id, userId: member.id, status: 'member', createdAt: 0 }).execute();
+  await db
+    .insertInto('groups')
+    .values({ id, name: 'Test club', kind: 'club', description: '', createdAt: 0 })
+    .execute();
+  await db
+    .insertInto('memberships')
+    .values({ groupId: id, userId: member.id, status: 'member', createdAt: 0 })
+    .execute();
   return id;
 }
