@@ -26,4 +26,5 @@ export * from './geo/geohash';
 export * from './geo/grid';
 export * from './geo/mercator';
 export * from './limits';
+export * from './notification-texts';
 export * from './vocabulary';

@@ -1,3 +1,6 @@
+import * as z from 'zod';
+import { acknowledged, id, pageOf, pageQuery, timestamp } from '../fields';
+import { postSchema } from './posts';
 import type { RouteTable } from './route';
 
 export const NOTIFICATION_KINDS = [
@@ -24,4 +27,70 @@ export const NOTIFICATION_KINDS = [
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
-export const notificationRoutes = {} as const satisfies RouteTable;
+/** Holds only what its reader may see at the moment of reading, and never a place or chat text. */
+export const notificationSchema = z.object({
+  id: z.string(),
+  kind: z.enum(NOTIFICATION_KINDS),
+  postId: z.string().nullable(),
+  conversationId: z.string().nullable(),
+  groupId: z.string().nullable(),
+  actorName: z.string().nullable(),
+  groupName: z.string().nullable(),
+  /** Null without a post, and once the reader may no longer open it. */
+  post: postSchema
+    .pick({ type: true, title: true, category: true, photoKeys: true, distanceKm: true })
+    .nullable(),
+  /** A code or name that the wording needs. */
+  detail: z.string().nullable(),
+  /** How many chat messages it stands for. */
+  count: z.number(),
+  seen: z.boolean(),
+  createdAt: timestamp,
+});
+export type Notification = z.infer<typeof notificationSchema>;
+
+export const PUSH_PLATFORMS = ['ios', 'android', 'web'] as const;
+export type PushPlatform = (typeof PUSH_PLATFORMS)[number];
+
+const pushToken = z.string().trim().min(1).max(1024);
+
+export const notificationRoutes = {
+  notifications: {
+    method: 'GET',
+    path: '/notifications',
+    access: 'neighbour',
+    summary: 'My inbox, newest first; `unseen` counts over all pages, up to 100',
+    query: pageQuery,
+    response: pageOf(notificationSchema).extend({ unseen: z.number() }),
+  },
+  markSeen: {
+    method: 'POST',
+    path: '/notifications/seen',
+    access: 'neighbour',
+    summary: 'Mark as seen those of my notifications that fit all the given fields',
+    body: z.object({
+      id: id.optional(),
+      /** This notification and all before it. */
+      throughId: id.optional(),
+      kind: z.enum(NOTIFICATION_KINDS).optional(),
+      postId: id.optional(),
+    }),
+    response: acknowledged,
+  },
+  registerPushToken: {
+    method: 'PUT',
+    path: '/push-tokens',
+    access: 'session',
+    summary: 'Store the push token of this device, for as long as this session lasts',
+    body: z.object({ token: pushToken, platform: z.enum(PUSH_PLATFORMS) }),
+    response: acknowledged,
+  },
+  unregisterPushToken: {
+    method: 'DELETE',
+    path: '/push-tokens',
+    access: 'session',
+    summary: 'Remove one of my push tokens',
+    body: z.object({ token: pushToken }),
+    response: acknowledged,
+  },
+} as const satisfies RouteTable;

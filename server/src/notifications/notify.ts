@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { NotificationKind } from '@giveaway/core';
+import { MINUTE_MS, type NotificationKind } from '@giveaway/core';
 import { signal } from '../platform/signal';
 import type { Tx } from '../platform/transaction';
 
@@ -20,14 +20,79 @@ export interface NewNotification {
 /** Broadcast. */
 export const notificationCreated = signal<{ userId: string; id: string }>('notification.created');
 
-/** Returns whether it was stored, which a repeated `onceKey` is not. */
+const MAIL_DELAY_MS = 2 * MINUTE_MS;
+
+/** Kinds that are not listed concern the person's own posts and handovers, and have no switch. */
+const SWITCHES: Partial<Record<NotificationKind, 'notifyAlerts' | 'notifyChat' | 'notifyGroups'>> =
+  {
+    alert: 'notifyAlerts',
+    chat: 'notifyChat',
+    groupRequest: 'notifyGroups',
+    groupApproved: 'notifyGroups',
+    groupDeclined: 'notifyGroups',
+    groupRemoved: 'notifyGroups',
+    groupAdmin: 'notifyGroups',
+    groupPost: 'notifyGroups',
+  };
+
+/** Decisions about a person never name who made them, and reach that person despite a block. */
+const UNSIGNED: NotificationKind[] = [
+  'groupDeclined',
+  'groupRemoved',
+  'postHidden',
+  'postRestored',
+  'placeApproved',
+  'placeRejected',
+];
+
+async function isWanted(tx: Tx, { userId, kind }: NewNotification): Promise<boolean> {
+  const column = SWITCHES[kind];
+  if (!column) return true;
+  const user = await tx.db
+    .selectFrom('users')
+    .select(column)
+    .where('id', '=', userId)
+    .executeTakeFirst();
+  return user?.[column] === 1;
+}
+
+/** A chat has one notification. Until it is seen it counts up, and causes one mail at most. */
+async function takeOverEarlier(
+  tx: Tx,
+  { id, userId, conversationId }: { id: string; userId: string; conversationId: string },
+): Promise<void> {
+  const earlier = await tx.db
+    .deleteFrom('notifications')
+    .where(row => row.and({ userId, conversationId, kind: 'chat' }))
+    .where('id', '<>', id)
+    .returning(['count', 'seenAt', 'mailDueAt'])
+    .executeTakeFirst();
+  if (!earlier || earlier.seenAt !== null) return;
+  await tx.db
+    .updateTable('notifications')
+    .set({ count: earlier.count + 1, mailDueAt: earlier.mailDueAt })
+    .where('id', '=', id)
+    .execute();
+}
+
+/** Returns whether it was stored: not for a repeated `onceKey`, nor with its switch off. */
 export async function notify(tx: Tx, notification: NewNotification): Promise<boolean> {
+  if (!(await isWanted(tx, notification))) return false;
+  const { kind, actorId, conversationId } = notification;
   const stored = await tx.db
     .insertInto('notifications')
-    .values({ ...notification, id: randomUUID(), createdAt: tx.now() })
+    .values({
+      ...notification,
+      id: randomUUID(),
+      actorId: UNSIGNED.includes(kind) ? null : actorId,
+      createdAt: tx.now(),
+      mailDueAt: kind === 'alert' || kind === 'chat' ? tx.now() + MAIL_DELAY_MS : null,
+    })
     .onConflict(conflict => conflict.doNothing())
     .returning(['userId', 'id'])
     .executeTakeFirst();
-  if (stored) await tx.broadcast(notificationCreated, stored);
-  return stored !== undefined;
+  if (!stored) return false;
+  if (kind === 'chat' && conversationId) await takeOverEarlier(tx, { ...stored, conversationId });
+  await tx.broadcast(notificationCreated, stored);
+  return true;
 }

@@ -1,3 +1,55 @@
+import { HOUR_MS } from '@giveaway/core';
 import type { Api } from '../http/api';
+import { countUnseen, deliverable, inboxPage } from './inbox';
+import { mailUnseen } from './mail';
+import { notificationCreated } from './notify';
+import { pruneNotifications } from './prune';
+import { markSeen, notificationsSeen } from './seen';
+import { serveUnsubscribe } from './unsubscribe';
 
-export function registerNotifications(_api: Api): void {}
+export async function registerNotifications({ ctx, fastify, route }: Api): Promise<void> {
+  route('notifications', async ({ viewer, query }) => ({
+    ...(await inboxPage(ctx, viewer.id, query.cursor)),
+    unseen: await countUnseen(ctx, viewer.id),
+  }));
+
+  route('markSeen', async ({ viewer, body }) => {
+    await ctx.transact(tx => markSeen(tx, viewer.id, body));
+    return { ok: true };
+  });
+
+  route('registerPushToken', async ({ viewer: { id: userId, sessionId }, body }) => {
+    await ctx.transact(async tx => {
+      // A device has one token, which belongs to whoever signed in on it last.
+      await tx.db
+        .deleteFrom('pushTokens')
+        .where(row => row.or({ sessionId, token: body.token }))
+        .execute();
+      await tx.db
+        .insertInto('pushTokens')
+        .values({ ...body, sessionId, userId, createdAt: tx.now() })
+        .execute();
+    });
+    return { ok: true };
+  });
+
+  route('unregisterPushToken', async ({ viewer, body }) => {
+    await ctx.db
+      .deleteFrom('pushTokens')
+      .where(row => row.and({ userId: viewer.id, token: body.token }))
+      .execute();
+    return { ok: true };
+  });
+
+  ctx.bus.on(notificationCreated, async ({ userId, id }) => {
+    if (ctx.sockets.countOf(userId) === 0) return;
+    for (const notification of await deliverable(ctx, userId, [id])) {
+      ctx.sockets.send(userId, 'notification:new', notification);
+    }
+  });
+  ctx.bus.on(notificationsSeen, ({ userId }) => ctx.sockets.send(userId, 'notification:seen', {}));
+
+  mailUnseen(ctx);
+  ctx.jobs.every('notifications.prune', HOUR_MS, () => pruneNotifications(ctx));
+  await serveUnsubscribe(ctx, fastify);
+}

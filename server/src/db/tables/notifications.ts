@@ -1,4 +1,4 @@
-import type { NotificationKind } from '@giveaway/core';
+import type { NotificationKind, PushPlatform } from '@giveaway/core';
 import type { Generated } from 'kysely';
 
 export interface NotificationTables {
@@ -15,5 +15,17 @@ export interface NotificationTables {
     onceKey: string | null;
     createdAt: number;
     seenAt: number | null;
+    count: Generated<number>;
+    /** When it is to be mailed. Null once it was seen or mailed, and for kinds that never are. */
+    mailDueAt: number | null;
+  };
+  /** One row a mail, for the daily cap. */
+  notificationMails: { userId: string; sentAt: number };
+  pushTokens: {
+    sessionId: string;
+    userId: string;
+    token: string;
+    platform: PushPlatform;
+    createdAt: number;
   };
 }
