@@ -15,7 +15,7 @@ export async function registerNotifications({ ctx, fastify, route }: Api): Promi
 
   route('markSeen', async ({ viewer, body }) => {
     await ctx.transact(tx => markSeen(tx, viewer.id, body));
-    return { ok: true };
+    return { ok: true } as const;
   });
 
   route('registerPushToken', async ({ viewer: { id: userId, sessionId }, body }) => {
@@ -30,7 +30,7 @@ export async function registerNotifications({ ctx, fastify, route }: Api): Promi
         .values({ ...body, sessionId, userId, createdAt: tx.now() })
         .execute();
     });
-    return { ok: true };
+    return { ok: true } as const;
   });
 
   route('unregisterPushToken', async ({ viewer, body }) => {
@@ -38,7 +38,7 @@ export async function registerNotifications({ ctx, fastify, route }: Api): Promi
       .deleteFrom('pushTokens')
       .where(row => row.and({ userId: viewer.id, token: body.token }))
       .execute();
-    return { ok: true };
+    return { ok: true } as const;
   });
 
   ctx.bus.on(notificationCreated, async ({ userId, id }) => {
