@@ -92,6 +92,12 @@ export function LocationPicker({
           )}
         </Banner>
       )}
+      <InlineError error={error} />
+      {!error && (
+        <Text role="status" variant="secondary">
+          {status ?? t(value ? 'map.picker.move' : 'map.picker.place')}
+        </Text>
+      )}
       <MapView
         camera={camera}
         label={t('map.picker.map')}
@@ -99,12 +105,6 @@ export function LocationPicker({
         onPress={tap}
         style={styles.map}
       />
-      <InlineError error={error} />
-      {!error && (
-        <Text role="status" variant="secondary">
-          {status ?? t(value ? 'map.picker.move' : 'map.picker.place')}
-        </Text>
-      )}
     </Column>
   );
 }

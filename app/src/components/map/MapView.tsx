@@ -70,13 +70,14 @@ export function MapButton(props: {
   label: string;
   onPress: () => void;
 }): ReactElement {
-  return <IconButton {...props} fill="page" style={raised} />;
+  return <IconButton {...props} fill="page" style={useStyles().button} />;
 }
 
 const useStyles = makeStyles(colors => ({
   frame: { overflow: 'hidden', backgroundColor: colors.card },
   still: { pointerEvents: 'none' },
   controls: { position: 'absolute', right: space.md, bottom: 28, gap: space.sm },
+  button: { ...raised, borderWidth: 1, borderColor: colors.edge },
   credits: {
     position: 'absolute',
     right: 0,

@@ -57,7 +57,7 @@ export function PlaceForm({
     navigation.goBack();
   });
   // The field that is wrong may be scrolled out of sight, so its message is repeated by the button.
-  const firstError = (['name', 'startsAt', 'endsAt', 'hours', 'addressText', 'lat'] as const)
+  const firstError = (['name', 'lat', 'startsAt', 'endsAt', 'hours', 'addressText'] as const)
     .map(form.errorOf)
     .find(Boolean);
 
@@ -87,6 +87,14 @@ export function PlaceForm({
         </ChipRow>
       </Field>
       <TextField label={t('places.form.name')} {...form.field('name')} />
+      <Field label={t('places.form.where')}>
+        <LocationPicker
+          value={lat === undefined || lng === undefined ? null : { lat, lng }}
+          near={home}
+          onChange={form.set}
+          error={form.errorOf('lat')}
+        />
+      </Field>
       {kind === 'event' ? (
         <>
           <DateField
@@ -112,14 +120,6 @@ export function PlaceForm({
         />
       )}
       <TextField label={t('places.form.address')} {...form.field('addressText')} />
-      <Field label={t('places.form.where')}>
-        <LocationPicker
-          value={lat === undefined || lng === undefined ? null : { lat, lng }}
-          near={home}
-          onChange={form.set}
-          error={form.errorOf('lat')}
-        />
-      </Field>
     </Screen>
   );
 }

@@ -32,6 +32,8 @@ export function drawTowns(context: SKRSContext2D, tile: Tile, townList: TownList
       y: mercatorY(town.lat) * world - tile.y * TILE_SIZE,
     }));
 
+  // Close up, a pin set by the town search stands on the dot and must not cover the name.
+  const lift = tile.z >= DISTRICTS_FROM_ZOOM ? 24 : 6;
   context.textAlign = 'center';
   context.strokeStyle = palette.land;
   context.lineWidth = 3;
@@ -44,8 +46,8 @@ export function drawTowns(context: SKRSContext2D, tile: Tile, townList: TownList
     const isLarge = town.population >= 100_000 && tile.z > 5;
     context.font = labelFont(isLarge ? 13 : 11);
     context.fillStyle = isLarge ? palette.label : palette.mutedLabel;
-    context.strokeText(town.name, town.x, town.y - 6);
-    context.fillText(town.name, town.x, town.y - 6);
+    context.strokeText(town.name, town.x, town.y - lift);
+    context.fillText(town.name, town.x, town.y - lift);
     context.beginPath();
     context.arc(town.x, town.y, 2, 0, 2 * Math.PI);
     context.fill();

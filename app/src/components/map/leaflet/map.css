@@ -4,7 +4,10 @@
   z-index: 0;
   background: none;
   font:
-    600 15px system-ui,
+    600 15px -apple-system,
+    Roboto,
+    Helvetica,
+    Arial,
     sans-serif;
 }
 
