@@ -9,6 +9,7 @@ import { map } from './map';
 import { moderation } from './moderation';
 import { myPosts } from './myPosts';
 import { notifications } from './notifications';
+import { photos } from './photos';
 import { places } from './places';
 import { post } from './post';
 import { posting } from './posting';
@@ -34,6 +35,7 @@ export const features = {
   loans,
   groups,
   map,
+  photos,
   places,
   safety,
   moderation,

@@ -1,0 +1,4 @@
+export { KeptPhoto } from './KeptPhoto';
+export { PhotoInput } from './PhotoInput';
+export { PhotoSheet } from './PhotoSheet';
+export { UploadProblem } from './UploadProblem';
