@@ -1,0 +1,163 @@
+import { randomUUID } from 'node:crypto';
+import { keywordRefusal, metresBetween, travel } from '@giveaway/core';
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { indexAlerts } from '../../src/alerts/alert-index';
+import { findHits } from '../../src/alerts/announce';
+import { postChanged } from '../../src/posts/lifecycle';
+import { approxPointOf, placeColumns } from '../../src/posts/place';
+import { match, readQuery, readText } from '../../src/search/matcher';
+import { openTown, TOWN_CENTRE } from '../support';
+import { keywordsFrom, specFinds, texts } from './arbitraries';
+
+const SEED = 4;
+const DATE_LINE = { lat: -16.8, lng: 179.99 };
+
+const around = centre =>
+  fc.tuple(fc.nat(30_000), fc.nat(359)).map(([metres, bearing]) => travel(centre, metres, bearing));
+
+/** More posts than one person may publish, so they go straight into the table. */
+async function townWithPosts(centre, count: number) {
+  const town = await openTown();
+  const [owner, viewer] = [await town.signUp(), await town.signUp({ home: centre })];
+  const drafts = fc.sample(
+    fc.record({
+      title: texts,
+      description: texts,
+      place: around(centre),
+      type: fc.constantFrom('give', 'lend'),
+    }),
+    { seed: SEED, numRuns: count },
+  );
+  const posts = await town.ctx.transact(async tx => {
+    const rows = await tx.db
+      .insertInto('posts')
+      .values(
+        drafts.map(({ place, ...draft }) => ({
+          ...draft,
+          ...placeColumns(place, () => 0.5),
+          id: randomUUID(),
+          ownerId: owner.id,
+          category: 'other',
+          photoKeys: '[]',
+          status: 'active',
+          listed: 1,
+          createdAt: tx.now(),
+          editedAt: tx.now(),
+          expiresAt: tx.now() + 1e9,
+        })),
+      )
+      .returningAll()
+      .execute();
+    for (const after of rows) await tx.emit(postChanged, { after });
+    return rows.sort((one, other) => other.seq - one.seq);
+  });
+  await town.settle();
+  return {
+    town,
+    viewer,
+    posts: posts.map(post => ({ ...post, text: readText(post.title, post.description) })),
+  };
+}
+
+const isWithin = (centre, radiusKm, post) =>
+  metresBetween(centre, approxPointOf(post)) <= radiusKm * 1000;
+
+it('searches exactly what a plain scan finds, and never less than the plain rule', async () => {
+  const { viewer, posts } = await townWithPosts(TOWN_CENTRE, 900);
+  async function search(query) {
+    const ids: string[] = [];
+    for (let cursor; cursor !== null;) {
+      const page = await viewer.call('feed', { query: { ...query, cursor } });
+      ids.push(...page.items.map(post => post.id));
+      cursor = page.nextCursor;
+    }
+    return ids;
+  }
+  const keywords = keywordsFrom(posts.map(post => post.title)).filter(
+    q => readQuery(q).keywords.length > 0,
+  );
+  const totals = { proper: 0, loose: 0 };
+
+  await fc.assert(
+    fc.asyncProperty(
+      keywords,
+      fc.constantFrom(1, 10, 50),
+      fc.constantFrom(undefined, 'lend'),
+      async (q, radiusKm, type) => {
+        const nearby = posts.filter(
+          post => isWithin(TOWN_CENTRE, radiusKm, post) && post.type === (type ?? post.type),
+        );
+        const query = readQuery(q);
+        const scan = loose =>
+          nearby.filter(post => match(query, post.text)?.loose === loose).map(post => post.id);
+        const proper = await search({ q, radiusKm, type });
+        const loose = await search({ q, radiusKm, type, loose: true });
+        expect(proper).toEqual(scan(false));
+        expect(loose).toEqual(scan(true));
+        const plain = nearby.filter(post => specFinds(q, `${post.title}\n${post.description}`));
+        expect([...proper, ...loose]).toEqual(expect.arrayContaining(plain.map(post => post.id)));
+        totals.proper += proper.length;
+        totals.loose += loose.length;
+      },
+    ),
+    { seed: SEED, numRuns: 120 },
+  );
+  expect(Math.min(totals.proper, totals.loose)).toBeGreaterThan(500);
+});
+
+it.each([TOWN_CENTRE, DATE_LINE])(
+  'finds exactly the alerts that a plain scan finds, near %o',
+  async centre => {
+    const { town, viewer, posts } = await townWithPosts(centre, 80);
+    const drafts = fc.sample(
+      fc.record({
+        keywords: keywordsFrom(posts.map(post => post.title)).filter(
+          words => !keywordRefusal(words),
+        ),
+        similar: fc.constantFrom(0, 1),
+        radiusKm: fc.constantFrom(1, 10, 25, 50),
+        place: around(centre),
+      }),
+      { seed: SEED, numRuns: 600 },
+    );
+    const alerts = await town.ctx.db
+      .insertInto('alerts')
+      .values(
+        drafts.map(({ place, ...draft }) => ({
+          ...draft,
+          id: randomUUID(),
+          userId: viewer.id,
+          exclude: '',
+          types: '["give","lend"]',
+          centerLat: place.lat,
+          centerLng: place.lng,
+          enabled: 1,
+          watchingSince: 0,
+          createdAt: 0,
+        })),
+      )
+      .returningAll()
+      .execute();
+    await indexAlerts(town.ctx, alerts);
+    const queries = new Map(
+      alerts.map(alert => [alert, readQuery(alert.keywords, { similar: alert.similar === 1 })]),
+    );
+
+    let total = 0;
+    for (const post of posts) {
+      const near = alerts.filter(alert =>
+        isWithin({ lat: alert.centerLat, lng: alert.centerLng }, alert.radiusKm, post),
+      );
+      const seqs = chosen => chosen.map(alert => alert.seq ?? alert.alertSeq).sort();
+      const found = seqs(await findHits(town.ctx, post));
+      expect(found).toEqual(seqs(near.filter(alert => match(queries.get(alert), post.text))));
+      const plain = near.filter(alert =>
+        specFinds(alert.keywords, `${post.title}\n${post.description}`),
+      );
+      expect(found).toEqual(expect.arrayContaining(seqs(plain)));
+      total += found.length;
+    }
+    expect(total).toBeGreaterThan(1000);
+  },
+);

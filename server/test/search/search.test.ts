@@ -1,0 +1,106 @@
+import { DAY_MS } from '@giveaway/core';
+import { expect, it } from 'vitest';
+import { groupOf, openWithPair, setPost } from '../alerts/support';
+import { kmAway } from '../support';
+
+const preview = async (person, name, q: string) =>
+  (await person.call(name, { query: { q } })).items.map(post => post.title);
+
+it('lists proper matches, and loose ones only when asked', async () => {
+  const { seeker, giver } = await openWithPair();
+  for (const title of ['Oak tables', 'Portable radio', 'Couchtisch', 'Lamp'])
+    await giver.post({ title });
+  expect(await seeker.feedTitles({ q: 'table' })).toEqual(['Couchtisch', 'Oak tables']);
+  expect(await seeker.feedTitles({ q: 'table', loose: true })).toEqual(['Portable radio']);
+});
+
+it('reads symbols as plain text', async () => {
+  const { seeker, giver } = await openWithPair();
+  for (const title of ['Jumper, 100% wool', '100 marbles', 'Cable a-to-b'])
+    await giver.post({ title });
+  for (const q of ['100%', '%'])
+    expect(await seeker.feedTitles({ q })).toEqual(['Jumper, 100% wool']);
+  for (const q of ['a_b', '_', '.*', '...', "'; --", '\\']) {
+    expect([
+      ...(await seeker.feedTitles({ q })),
+      ...(await seeker.feedTitles({ q, loose: true })),
+    ]).toEqual([]);
+  }
+});
+
+it('follows edits, moves, expiry and renewal, and keeps no terms of unlisted posts', async () => {
+  const { town, seeker, giver } = await openWithPair();
+  const params = { id: (await giver.post({ title: 'Red bike', ...kmAway(100) })).id };
+  await giver.call('updatePost', { params, body: { title: 'Red scooter', ...kmAway(1) } });
+  expect(await seeker.feedTitles({ q: 'bike' })).toEqual([]);
+  expect(await seeker.feedTitles({ q: 'scooter' })).toEqual(['Red scooter']);
+
+  await town.advance(31 * DAY_MS);
+  expect(await seeker.feedTitles({ q: 'scooter' })).toEqual([]);
+  await giver.call('renewPost', { params });
+  expect(await seeker.feedTitles({ q: 'scooter' })).toEqual(['Red scooter']);
+
+  await giver.call('deletePost', { params });
+  expect(await town.ctx.db.selectFrom('postTerms').selectAll().execute()).toEqual([]);
+});
+
+it('previews other people’s offers nearby while a Wanted post is typed', async () => {
+  const { seeker, giver, ask } = await openWithPair();
+  await giver.post({ title: 'Ladies bicycle' });
+  await giver.post({ title: 'Far bike', ...kmAway(9) });
+  await giver.post({ title: 'Bike wanted', type: 'wanted' });
+  await seeker.post({ title: 'My own bike for you' });
+  await ask('bike');
+  expect(await preview(seeker, 'previewOffers', 'bike')).toEqual(['Ladies bicycle']);
+  expect(await preview(seeker, 'previewOffers', 'for')).toEqual([]);
+});
+
+it('shows a giver the Wanted posts for a thing, but never an alert or its keywords', async () => {
+  const { seeker, giver, ask, watch } = await openWithPair();
+  await ask('bike', { title: 'Looking for a bike for my son' });
+  await ask('lamp', { title: 'Suche Bücherregal' });
+  await ask('helmet', { title: 'Bike helmet wanted' });
+  await watch({ keywords: 'sofa' });
+  expect(await preview(giver, 'previewWanted', 'Kinderfahrrad 20 Zoll')).toEqual([
+    'Looking for a bike for my son',
+  ]);
+  expect(await preview(giver, 'previewWanted', 'White bookcase')).toEqual(['Suche Bücherregal']);
+  for (const q of ['Sofa', 'Lamp', ''])
+    expect(await preview(giver, 'previewWanted', q)).toEqual([]);
+  expect(await preview(seeker, 'previewWanted', 'Kids bike')).toEqual([]);
+});
+
+it('hides from search and previews what the feed hides', async () => {
+  const { town, seeker, giver } = await openWithPair();
+  const blocker = await town.signUp();
+  await town.ctx.db
+    .insertInto('blocks')
+    .values({ blockerId: blocker.id, blockedId: seeker.id, createdAt: 0 })
+    .execute();
+  const groupId = await groupOf(town, giver);
+  for (const type of ['give', 'wanted']) {
+    await blocker.post({ title: 'Bike', type });
+    await giver.post({ title: 'Bike', type, groupId });
+    await setPost(town, (await giver.post({ title: 'Bike', type })).id, { status: 'hidden' });
+  }
+  expect(await giver.feedTitles({ q: 'bike' })).toHaveLength(4);
+  expect(await seeker.feedTitles({ q: 'bike' })).toEqual([]);
+  expect(await seeker.feedTitles({ q: 'ike', loose: true })).toEqual([]);
+  expect(await preview(seeker, 'previewOffers', 'bike')).toEqual([]);
+  expect(await preview(seeker, 'previewWanted', 'bike')).toEqual([]);
+});
+
+it('indexes posts and alerts again after an upgrade of the matcher', async () => {
+  const { town, seeker, giver, watch, pushes } = await openWithPair();
+  await giver.post({ title: 'Green couch' });
+  await watch({ keywords: 'bike' });
+  await town.settle();
+  for (const table of ['postTerms', 'alertTerms']) await town.ctx.db.deleteFrom(table).execute();
+  await town.ctx.db.updateTable('indexVersions').set({ version: 'earlier' }).execute();
+
+  await town.restart();
+  await town.settle();
+  expect(await seeker.feedTitles({ q: 'sofa' })).toEqual(['Green couch']);
+  const post = await giver.post({ title: 'Kids bike' });
+  expect(await pushes()).toEqual([post.id]);
+});
