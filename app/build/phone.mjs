@@ -26,6 +26,10 @@ const env = {
 
 const run = (program, args) => execFileSync(program, args, { cwd: appDir, env, stdio: 'inherit' });
 
+const hermesRunsHere = process.platform !== 'linux' || process.arch === 'x64';
+if (!hermesRunsHere)
+  console.warn('Hermes has no compiler for Arm Linux, so only JavaScript is written.');
+
 rmSync(join(appDir, 'dist-phone'), { recursive: true, force: true });
 
 for (const platform of ['ios', 'android']) {
@@ -44,6 +48,7 @@ for (const platform of ['ios', 'android']) {
     `--sourcemap-output=${script}.map`,
     `--assets-dest=${folder}`,
   ]);
+  if (!hermesRunsHere) continue;
   run(hermesc, ['-emit-binary', '-O', '-w', '-out', bytecode, script]);
   console.log(`${bytecode}: ${(statSync(bytecode).size / 2 ** 20).toFixed(1)} MB`);
 }

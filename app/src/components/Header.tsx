@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useT } from '../libs/i18n';
 import { makeStyles, size, space } from '../libs/theme';
@@ -17,9 +17,11 @@ export interface HeaderProps {
 export function Header({ title, onBack, left, actions }: HeaderProps): ReactElement {
   const t = useT();
   const styles = useStyles();
+  // Both sides are equally wide, which keeps the title in the middle.
+  const [actionsWidth, setActionsWidth] = useState(0);
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
+      <View style={[styles.side, { width: actionsWidth }]}>
         {left ??
           (onBack && <IconButton icon="chevron-left" label={t('common.back')} onPress={onBack} />)}
       </View>
@@ -33,7 +35,9 @@ export function Header({ title, onBack, left, actions }: HeaderProps): ReactElem
       >
         {title}
       </Text>
-      <View style={[styles.side, styles.right]}>{actions}</View>
+      <View style={styles.side} onLayout={event => setActionsWidth(event.nativeEvent.layout.width)}>
+        {actions}
+      </View>
     </View>
   );
 }
@@ -47,7 +51,6 @@ const useStyles = makeStyles(colors => ({
     borderBottomWidth: 1,
     borderColor: colors.divider,
   },
-  side: { flexGrow: 1, minWidth: size.touch, flexDirection: 'row', alignItems: 'center' },
-  right: { justifyContent: 'flex-end' },
-  title: { flexShrink: 1 },
+  side: { minWidth: size.touch, flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
 }));

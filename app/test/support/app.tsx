@@ -9,7 +9,7 @@ import {
   userEvent,
   waitFor,
 } from '@testing-library/react-native';
-import { Alert, Linking } from 'react-native';
+import { Alert, DeviceEventEmitter, Linking, Platform } from 'react-native';
 import Config from 'react-native-config';
 import { App } from '../../src/App';
 import { setOnline } from '../../src/services/api/connection';
@@ -38,6 +38,12 @@ export async function openApp({ as, at } = {}) {
   if (at) receiveLink({ url: `giveaway://${at.slice(1)}` });
   render(<App />);
   await act(async () => {});
+}
+
+/** Android's own back button. An iPhone has none, so there it is the header's. */
+export async function pressHardwareBack() {
+  if (Platform.OS === 'ios') return press('Back');
+  await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
 }
 
 /** Airplane mode, for fetch and NetInfo. */

@@ -1,5 +1,5 @@
 import { spawn } from 'node:child_process';
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -35,7 +35,7 @@ export const server = {
 };
 
 function run(args) {
-  const env = { PORT: '0', DATA_DIR: server.dataDir, TRUST_PROXY: '1', LOG_LEVEL: 'error' };
+  const env = { PORT: '0', DATA_DIR: server.dataDir, LOG_LEVEL: 'error' };
   const child = spawn(process.execPath, [CLI, ...args], { env });
   for (const stream of [child.stdout, child.stderr]) stream.on('data', text => (output += text));
   return child;
@@ -70,16 +70,15 @@ function clientWith(headers) {
 
 export const newEmail = () => `${randomUUID().slice(0, 8)}@example.org`;
 
-/** Someone who has signed in and done nothing else, on a connection of their own. */
+/** Someone who has signed in and done nothing else. */
 export async function newcomer() {
   const email = newEmail();
-  const connection = { 'X-Forwarded-For': `10.${randomInt(256)}.${randomInt(256)}.1` };
-  const visitor = clientWith(connection);
+  const visitor = clientWith({});
   await visitor('requestCode', { body: { email } });
   const { token, user } = await visitor('verifyCode', {
     body: { email, code: await server.codeFor(email) },
   });
-  const api = clientWith({ ...connection, Authorization: `Bearer ${token}` });
+  const api = clientWith({ Authorization: `Bearer ${token}` });
 
   async function uploadPhoto() {
     const create = { width: 64, height: 48, channels: 3, background: 'orange' };

@@ -2,7 +2,7 @@ import { defineTexts } from './define';
 
 export const account = defineTexts(
   {
-    headline: 'Good things, just next door',
+    headline: 'Good things,\njust next door',
     pitch: 'Give away, swap, lend and ask among neighbours. Always free, with no ads.',
     withEmail: 'Continue with e-mail',
     signIn: 'Sign in',
@@ -73,7 +73,7 @@ export const account = defineTexts(
     },
   },
   {
-    headline: 'Gute Dinge, gleich nebenan',
+    headline: 'Gute Dinge,\ngleich nebenan',
     pitch:
       'Verschenken, tauschen, leihen und suchen in der Nachbarschaft. Kostenlos und ohne Werbung.',
     withEmail: 'Weiter mit E-Mail',

@@ -1,6 +1,6 @@
 import { LIMITS } from '@giveaway/core';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Button, Column, InlineError, Screen, StepHeading, toast } from '../../components';
+import { Button, Column, InlineError, Screen, StepHeading, Text, toast } from '../../components';
 import { useHardwareBack } from '../../libs/hooks/useHardwareBack';
 import { useLanguage, useT } from '../../libs/i18n';
 import { hasCode, useApiMutation } from '../../services/api';
@@ -79,13 +79,19 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
         <CodeBoxes value={code} onChange={type} invalid={verify.isError && code === ''} />
         <InlineError error={resend.error ?? verify.error} />
       </Column>
-      <Button
-        variant="text"
-        label={seconds > 0 ? t('account.resendIn', { seconds }) : t('account.resend')}
-        disabled={seconds > 0}
-        busy={resend.isPending}
-        onPress={() => resend.mutate({ body: { email, locale } })}
-      />
+      {seconds > 0 ? (
+        <Text variant="callout" color="muted">
+          {t('account.resendIn', { seconds })}
+        </Text>
+      ) : (
+        <Button
+          small
+          variant="outline"
+          label={t('account.resend')}
+          busy={resend.isPending}
+          onPress={() => resend.mutate({ body: { email, locale } })}
+        />
+      )}
     </Screen>
   );
 }
