@@ -1,3 +1,207 @@
+import * as z from 'zod';
+import { NOTICE_CODES } from '../chat-notices';
+import type { ErrorBody } from '../errors';
+import {
+  acknowledged,
+  id,
+  idParams,
+  latitude,
+  longitude,
+  pageOf,
+  pageQuery,
+  paragraph,
+  queryNumber,
+  refusal,
+  timestamp,
+} from '../fields';
+import { LIMITS } from '../limits';
+import { POST_TYPES } from '../vocabulary';
+import { personSchema } from './accounts';
 import type { RouteTable } from './route';
 
-export const chatRoutes = {} as const satisfies RouteTable;
+/** `removed` is what remains of a message once its sender's account is deleted. */
+export const MESSAGE_KINDS = [
+  'text',
+  'photo',
+  'pin',
+  'system',
+  'offer',
+  'swap',
+  'loan',
+  'removed',
+] as const;
+export type MessageKind = (typeof MESSAGE_KINDS)[number];
+
+export const COLLECT_TIMES = ['today', 'tomorrow', 'weekend'] as const;
+export type CollectTime = (typeof COLLECT_TIMES)[number];
+
+/** Where a post stands for someone who wrote about it. */
+export const STANDINGS = [
+  'open',
+  'chosen',
+  'taken',
+  'borrowed',
+  'lent',
+  'received',
+  'expired',
+  'gone',
+] as const;
+export type Standing = (typeof STANDINGS)[number];
+
+const position = z.int32().min(0);
+
+export const messageSchema = z.object({
+  id: z.string(),
+  conversationId: z.string(),
+  /** Counts from 1 within the conversation, without gaps. It is the cursor for catching up. */
+  position: z.number(),
+  kind: z.enum(MESSAGE_KINDS),
+  /** Null for a system message. */
+  senderId: z.string().nullable(),
+  /** The person to whom it is news. */
+  recipientId: z.string(),
+  /** For a system message, its English wording; `code` translates it. */
+  text: z.string(),
+  photoKey: z.string().nullable(),
+  pin: z.object({ lat: z.number(), lng: z.number() }).nullable(),
+  code: z.enum(NOTICE_CODES).nullable(),
+  pickupAt: timestamp.nullable(),
+  /** The post of an offer, the proposal of a swap card, or the loan of a loan card. */
+  refId: z.string().nullable(),
+  createdAt: timestamp,
+});
+export type Message = z.infer<typeof messageSchema>;
+
+export const conversationSchema = z.object({
+  id: z.string(),
+  externalChatId: z.string(),
+  postId: z.string(),
+  /** The post's owner, then the visitor. */
+  participantIds: z.array(z.string()),
+  partner: personSchema,
+  post: z.object({
+    ownerId: z.string(),
+    type: z.enum(POST_TYPES),
+    title: z.string(),
+    photoKey: z.string().nullable(),
+    /** Whether I may still open it. */
+    visible: z.boolean(),
+  }),
+  /** The visitor's. */
+  standing: z.enum(STANDINGS),
+  lastMessage: messageSchema.nullable(),
+  lastMessageAt: timestamp.nullable(),
+  unreadCount: z.number(),
+  partnerReadPosition: z.number(),
+  /** Readable, but takes no new messages: after a block, suspension, deletion or leaving a group. */
+  closed: z.boolean(),
+  /** Set in the first conversation of these two people. */
+  safetyBanner: z.boolean(),
+});
+export type Conversation = z.infer<typeof conversationSchema>;
+
+export const messageText = paragraph(LIMITS.message, 'message_length');
+
+export const newMessageSchema = z
+  .object({
+    id: id.optional(),
+    text: messageText.optional(),
+    photoKey: id.optional(),
+    /** From the post's owner only. `true` stands for the post's own exact spot. */
+    pin: z.union([z.literal(true), z.object({ lat: latitude, lng: longitude })]).optional(),
+    /** One of my posts, shown as a card. */
+    offeredPostId: id.optional(),
+    /** When the visitor can collect, for the owner's list of replies. */
+    collect: z.enum(COLLECT_TIMES).optional(),
+  })
+  .refine(body => [body.text, body.photoKey, body.pin, body.offeredPostId].some(Boolean), {
+    ...refusal('message_length'),
+    path: ['text'],
+  })
+  .refine(body => [body.photoKey, body.pin, body.offeredPostId].filter(Boolean).length <= 1);
+export type NewMessage = z.infer<typeof newMessageSchema>;
+
+/** Without a position, everything so far is read. */
+const readSchema = z.object({ position: position.optional() });
+const inConversation = { conversationId: id };
+
+export const clientFrameSchemas = {
+  'message:send': newMessageSchema.safeExtend(inConversation),
+  read: readSchema.extend(inConversation),
+};
+
+/** The data of each frame that the server sends about chats. */
+export interface ChatFrames {
+  ready: Record<string, never>;
+  pong: Record<string, never>;
+  'message:ack': Message;
+  'message:new': Message;
+  'conversation:update': Conversation;
+  read: { conversationId: string; userId: string; position: number };
+  /** `id` is that of the refused message, if it had one. */
+  error: ErrorBody & { id?: string };
+}
+
+export const SOCKET_PATH = '/api/socket';
+export const SOCKET_CLOSE = { signedOut: 4401, tooMuch: 4429, reconnect: 1012 } as const;
+
+export const chatRoutes = {
+  startConversation: {
+    method: 'POST',
+    path: '/conversations',
+    access: 'neighbour',
+    summary: 'Start my conversation about a post, or find it again',
+    body: z.object({ id: id.optional(), postId: id }),
+    response: conversationSchema,
+  },
+  conversations: {
+    method: 'GET',
+    path: '/conversations',
+    access: 'neighbour',
+    summary: 'My conversations, the latest news first',
+    query: pageQuery,
+    response: pageOf(conversationSchema),
+  },
+  getConversation: {
+    method: 'GET',
+    path: '/conversations/:id',
+    access: 'neighbour',
+    summary: 'One of my conversations',
+    params: idParams,
+    response: conversationSchema,
+  },
+  unreadMessages: {
+    method: 'GET',
+    path: '/me/unread-messages',
+    access: 'neighbour',
+    summary: 'How many messages I have not read',
+    response: z.object({ count: z.number() }),
+  },
+  messages: {
+    method: 'GET',
+    path: '/conversations/:id/messages',
+    access: 'neighbour',
+    summary: 'Messages, newest first; with `after`, only those past that position',
+    params: idParams,
+    query: pageQuery.extend({ after: queryNumber(position).optional() }),
+    response: pageOf(messageSchema),
+  },
+  sendMessage: {
+    method: 'POST',
+    path: '/conversations/:id/messages',
+    access: 'neighbour',
+    summary: 'Send text, a photo, a pin or one of my posts',
+    params: idParams,
+    body: newMessageSchema,
+    response: messageSchema,
+  },
+  readConversation: {
+    method: 'POST',
+    path: '/conversations/:id/read',
+    access: 'neighbour',
+    summary: 'Mark messages as read',
+    params: idParams,
+    body: readSchema,
+    response: acknowledged,
+  },
+} as const satisfies RouteTable;

@@ -1,14 +1,55 @@
-import type { Generated } from 'kysely';
+import type { CollectTime, MessageKind, NoticeCode } from '@giveaway/core';
+import type { Generated, Selectable } from 'kysely';
+import type { Flag } from '../columns';
+
+interface ConversationsTable {
+  seq: Generated<number>;
+  id: string;
+  postId: string;
+  ownerId: string;
+  visitorId: string;
+  /** As it was at the start, for a visitor who may no longer see the post. */
+  postTitle: Generated<string>;
+  createdAt: number;
+  /** Null until somebody has written. */
+  lastMessageAt: number | null;
+  lastPosition: Generated<number>;
+  /** The `seq` of the visitor's first message, which is their place in the queue. */
+  askedSeq: number | null;
+  collect: CollectTime | null;
+  collectSaidAt: number | null;
+  withdrew: Generated<Flag>;
+}
+export type ConversationRow = Selectable<ConversationsTable>;
+
+interface MessagesTable {
+  seq: Generated<number>;
+  id: string;
+  conversationId: string;
+  position: number;
+  kind: MessageKind;
+  senderId: string | null;
+  recipientId: string;
+  text: Generated<string>;
+  photoKey: string | null;
+  lat: number | null;
+  lng: number | null;
+  code: NoticeCode | null;
+  pickupAt: number | null;
+  refId: string | null;
+  createdAt: number;
+}
+export type MessageRow = Selectable<MessagesTable>;
 
 export interface ChatTables {
-  conversations: {
+  conversations: ConversationsTable;
+  messages: MessagesTable;
+  /** A conversation in one person's list. News gives it a new `seq`, which moves it to the top. */
+  chatSeats: {
     seq: Generated<number>;
-    id: string;
-    postId: string;
-    ownerId: string;
-    visitorId: string;
-    createdAt: number;
-    /** Null until somebody has written. */
-    lastMessageAt: number | null;
+    conversationId: string;
+    userId: string;
+    readPosition: number;
+    unread: number;
   };
 }

@@ -1,0 +1,77 @@
+import type { Locale } from './vocabulary';
+
+type Wording = Record<Locale, string>;
+
+/**
+ * What the server writes into a chat by itself. `told` is for the person to whom it is news, `other`
+ * for the other side. `{name}` stands for the reader's chat partner.
+ */
+const NOTICES = {
+  reservedForYou: {
+    told: { en: 'Reserved for you', de: 'Für dich reserviert' },
+    other: { en: 'Reserved for {name}', de: 'Reserviert für {name}' },
+  },
+  pickupChanged: {
+    told: { en: 'The pickup time has changed', de: 'Die Abholzeit wurde geändert' },
+  },
+  reservationEnded: {
+    told: { en: 'The reservation has ended', de: 'Die Reservierung ist beendet' },
+  },
+  noShow: { told: { en: 'Marked as not collected', de: 'Als nicht abgeholt markiert' } },
+  withdrawn: {
+    told: { en: '{name} no longer needs it', de: '{name} braucht es nicht mehr' },
+    other: { en: 'You withdrew', de: 'Du hast abgesagt' },
+  },
+  reservedElsewhere: {
+    told: {
+      en: 'Reserved for someone else. You will hear here if it is free again.',
+      de: 'Für jemand anderen reserviert. Du erfährst hier, wenn es wieder frei wird.',
+    },
+    other: {
+      en: '{name} was told that it is reserved',
+      de: '{name} weiß jetzt, dass es reserviert ist',
+    },
+  },
+  lentOut: { told: { en: 'Lent out for now', de: 'Zurzeit verliehen' } },
+  freeAgain: {
+    told: { en: 'It is available again', de: 'Es ist wieder verfügbar' },
+    other: {
+      en: '{name} was told that it is available again',
+      de: '{name} weiß jetzt, dass es wieder verfügbar ist',
+    },
+  },
+  expired: { told: { en: 'The post has expired', de: 'Der Beitrag ist abgelaufen' } },
+  gone: {
+    told: {
+      en: 'This one is gone. Thank you for writing.',
+      de: 'Das hat sich erledigt. Danke für deine Nachricht.',
+    },
+    other: {
+      en: '{name} was told that it is gone',
+      de: '{name} weiß jetzt, dass es sich erledigt hat',
+    },
+  },
+  handedOver: { told: { en: 'Handed over', de: 'Übergeben' } },
+  repaired: { told: { en: 'Marked as repaired', de: 'Als repariert markiert' } },
+  swapAccepted: { told: { en: 'Swap accepted', de: 'Tausch angenommen' } },
+  swapDeclined: { told: { en: 'Swap declined', de: 'Tausch abgelehnt' } },
+  swapWithdrawn: { told: { en: 'Swap withdrawn', de: 'Tausch zurückgezogen' } },
+  loanAccepted: { told: { en: 'Loan accepted', de: 'Ausleihe zugesagt' } },
+  loanStarted: { told: { en: 'The loan has started', de: 'Die Ausleihe hat begonnen' } },
+  loanReturned: { told: { en: 'Marked as returned', de: 'Als zurückgegeben markiert' } },
+  loanCancelled: { told: { en: 'Loan cancelled', de: 'Ausleihe abgesagt' } },
+} as const satisfies Record<string, { told: Wording; other?: Wording }>;
+
+export type NoticeCode = keyof typeof NOTICES;
+export const NOTICE_CODES = Object.keys(NOTICES) as NoticeCode[];
+
+interface Reader {
+  isTold: boolean;
+  partnerName: string;
+  locale: Locale;
+}
+
+export function noticeText(code: NoticeCode, { isTold, partnerName, locale }: Reader): string {
+  const { told, other = told }: { told: Wording; other?: Wording } = NOTICES[code];
+  return (isTold ? told : other)[locale].replace('{name}', () => partnerName);
+}

@@ -1,0 +1,120 @@
+import type { Conversation, Page } from '@giveaway/core';
+import { sql } from 'kysely';
+import { loadPeople } from '../accounts/person';
+import { found, isoTimeOrNull, PAGE_PROBE, seqBefore, toPage } from '../platform/records';
+import type { Scope } from '../platform/transaction';
+import { photoKeysOf } from '../posts/queries';
+import { postVisibleTo } from '../visibility/posts';
+import { partnerOf, takesMessages } from './conversations';
+import { selectMessages, toMessage } from './message-view';
+import { standingOf } from './standing';
+
+const wroteEarlier = sql`exists (select 1 from conversations as other
+  where other."ownerId" in (conversations."ownerId", conversations."visitorId")
+    and other."visitorId" in (conversations."ownerId", conversations."visitorId")
+    and other."askedSeq" < coalesce(conversations."askedSeq", other."askedSeq" + 1))`;
+
+/** The viewer's own conversations among `ids`, in that order. */
+async function loadConversations(
+  scope: Scope,
+  viewerId: string,
+  ids: string[],
+): Promise<Conversation[]> {
+  if (ids.length === 0) return [];
+  const rows = await scope.db
+    .selectFrom('conversations')
+    .innerJoin('posts', 'posts.id', 'conversations.postId')
+    .leftJoin('chatSeats as mine', join =>
+      join.onRef('mine.conversationId', '=', 'conversations.id').on('mine.userId', '=', viewerId),
+    )
+    .leftJoin('chatSeats as theirs', join =>
+      join
+        .onRef('theirs.conversationId', '=', 'conversations.id')
+        .on('theirs.userId', '<>', viewerId),
+    )
+    .leftJoin('messages as last', join =>
+      join
+        .onRef('last.conversationId', '=', 'conversations.id')
+        .onRef('last.position', '=', 'conversations.lastPosition'),
+    )
+    .selectAll('conversations')
+    .select(['posts.type', 'posts.title', 'posts.photoKeys', 'posts.status', 'posts.listed'])
+    .select(['posts.reservedForId', 'mine.unread', 'theirs.readPosition', 'last.id as lastId'])
+    .select([
+      sql`${postVisibleTo(viewerId, scope.now())}`.as('visible'),
+      sql`${takesMessages}`.as('open'),
+      wroteEarlier.as('acquainted'),
+    ])
+    .where('conversations.id', 'in', ids)
+    .execute();
+  const own = rows
+    .filter(row => row.ownerId === viewerId || row.visitorId === viewerId)
+    .sort((first, second) => ids.indexOf(first.id) - ids.indexOf(second.id));
+  if (own.length === 0) return [];
+
+  const person = await loadPeople(
+    scope,
+    own.map(row => partnerOf(row, viewerId)),
+  );
+  const lastMessages = await selectMessages(scope)
+    .where(
+      'messages.id',
+      'in',
+      own.map(row => row.lastId ?? ''),
+    )
+    .execute();
+
+  return own.map(row => {
+    const partner = person(partnerOf(row, viewerId));
+    const last = lastMessages.find(message => message.id === row.lastId);
+    const visible = Boolean(row.visible);
+    const formerTitle = partner.deleted && partner.id === row.ownerId ? '' : row.postTitle;
+    return {
+      id: row.id,
+      externalChatId: row.id,
+      postId: row.postId,
+      participantIds: [row.ownerId, row.visitorId],
+      partner: row.open ? partner : { ...partner, avatarKey: null },
+      post: {
+        ownerId: row.ownerId,
+        type: row.type,
+        title: visible ? row.title : formerTitle,
+        photoKey: (visible && photoKeysOf(row)[0]) || null,
+        visible,
+      },
+      standing: visible ? standingOf(row, row.visitorId) : 'gone',
+      lastMessage: last ? toMessage(last) : null,
+      lastMessageAt: isoTimeOrNull(row.lastMessageAt),
+      unreadCount: row.unread ?? 0,
+      partnerReadPosition: (row.open && row.readPosition) || 0,
+      closed: !row.open,
+      safetyBanner: !row.acquainted,
+    };
+  });
+}
+
+export async function showConversation(
+  scope: Scope,
+  viewerId: string,
+  id: string,
+): Promise<Conversation> {
+  const [conversation] = await loadConversations(scope, viewerId, [id]);
+  return found(conversation);
+}
+
+export async function listConversations(
+  scope: Scope,
+  viewerId: string,
+  cursor: string | undefined,
+): Promise<Page<Conversation>> {
+  const seats = await scope.db
+    .selectFrom('chatSeats')
+    .select(['seq', 'conversationId'])
+    .where('userId', '=', viewerId)
+    .where('seq', '<', seqBefore(cursor))
+    .orderBy('seq', 'desc')
+    .limit(PAGE_PROBE)
+    .execute();
+  const { items: ids, nextCursor } = toPage(seats, seat => seat.conversationId);
+  return { items: await loadConversations(scope, viewerId, ids), nextCursor };
+}

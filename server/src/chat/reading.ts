@@ -1,0 +1,39 @@
+import type { ChatFrames } from '@giveaway/core';
+import { signal } from '../platform/signal';
+import type { Tx } from '../platform/transaction';
+import { conversationChanged, isClosed, ownConversation, partnerOf } from './conversations';
+
+/** Broadcast, for the reader's partner. */
+export const messagesRead = signal<{ partnerId: string; read: ChatFrames['read'] }>('chat.read');
+
+/** The mark only ever moves forward, so two devices cannot undo each other. */
+export async function markRead(
+  tx: Tx,
+  userId: string,
+  conversationId: string,
+  upTo = Infinity,
+): Promise<void> {
+  const conversation = await ownConversation(tx, userId, conversationId);
+  const position = Math.min(upTo, conversation.lastPosition);
+  const moved = await tx.db
+    .updateTable('chatSeats')
+    .set(seat => ({
+      readPosition: position,
+      unread: seat
+        .selectFrom('messages')
+        .select(message => message.fn.countAll<number>().as('count'))
+        .where('messages.conversationId', '=', conversationId)
+        .where('messages.position', '>', position)
+        .where('messages.recipientId', '=', userId),
+    }))
+    .where(seat => seat.and({ conversationId, userId }))
+    .where('readPosition', '<', position)
+    .returning('unread')
+    .executeTakeFirst();
+  if (!moved) return;
+
+  await tx.broadcast(conversationChanged, { id: conversationId, userIds: [userId] });
+  if (await isClosed(tx, conversationId)) return;
+  const partnerId = partnerOf(conversation, userId);
+  await tx.broadcast(messagesRead, { partnerId, read: { conversationId, userId, position } });
+}

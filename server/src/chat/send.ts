@@ -1,0 +1,73 @@
+import { ApiError, type Message, type NewMessage } from '@giveaway/core';
+import type { ConversationRow } from '../db/tables/chat';
+import { attachPhotos } from '../photos/usage';
+import { found, isRepeat } from '../platform/records';
+import type { Tx } from '../platform/transaction';
+import { ownPost } from '../posts/queries';
+import { postListedFor } from '../visibility/posts';
+import { ownConversation, partnerOf } from './conversations';
+import { findMessage } from './message-view';
+import { addMessage, type Content } from './messages';
+
+/** Refuses unless the post is the sender's own, and the recipient can see it. */
+export async function assertOfferable(
+  tx: Tx,
+  postId: string,
+  senderId: string,
+  recipientId: string,
+): Promise<void> {
+  await ownPost(tx, senderId, postId);
+  const listed = await tx.db
+    .selectFrom('posts')
+    .select('id')
+    .where('id', '=', postId)
+    .where(postListedFor(recipientId, tx.now()))
+    .executeTakeFirst();
+  if (!listed) throw new ApiError('offer_not_visible', 'offeredPostId');
+}
+
+async function attachmentOf(
+  tx: Tx,
+  conversation: ConversationRow,
+  senderId: string,
+  { photoKey, pin, offeredPostId }: NewMessage,
+): Promise<Content> {
+  if (photoKey) {
+    const use = { usedIn: 'conversation', usedById: conversation.id, field: 'photoKey' } as const;
+    await attachPhotos(tx, { ...use, keys: [photoKey], uploaderId: senderId });
+    return { kind: 'photo', photoKey };
+  }
+  if (offeredPostId) {
+    await assertOfferable(tx, offeredPostId, senderId, partnerOf(conversation, senderId));
+    return { kind: 'offer', refId: offeredPostId };
+  }
+  if (pin) {
+    const { exactLat, exactLng } = await ownPost(tx, senderId, conversation.postId);
+    return { kind: 'pin', ...(pin === true ? { lat: exactLat, lng: exactLng } : pin) };
+  }
+  return { kind: 'text' };
+}
+
+/** For HTTP and the socket alike. A repeated id returns the earlier message. */
+export async function sendMessage(
+  tx: Tx,
+  senderId: string,
+  conversationId: string,
+  body: NewMessage,
+): Promise<Message> {
+  const conversation = await ownConversation(tx, senderId, conversationId);
+  const earlier = body.id ? await findMessage(tx, body.id) : undefined;
+  if (earlier && isRepeat(earlier.senderId, senderId)) return earlier;
+
+  const attachment = await attachmentOf(tx, conversation, senderId, body);
+  const content = { ...attachment, id: body.id, text: body.text };
+  const id = await addMessage(tx, conversation, senderId, content);
+  if (body.collect && senderId === conversation.visitorId) {
+    await tx.db
+      .updateTable('conversations')
+      .set({ collect: body.collect, collectSaidAt: tx.now(), withdrew: 0 })
+      .where('id', '=', conversationId)
+      .execute();
+  }
+  return found(await findMessage(tx, id));
+}

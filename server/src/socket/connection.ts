@@ -1,0 +1,46 @@
+import { SOCKET_CLOSE } from '@giveaway/core';
+import type { WebSocket } from 'ws';
+import type { Viewer } from '../http/viewer';
+import type { Context } from '../platform/context';
+import { holds } from '../visibility/check';
+import { isActiveUser } from '../visibility/people';
+import { sql } from 'kysely';
+import { answerFrame, sendFrame } from './frames';
+
+const SOCKETS_PER_PERSON = 10;
+const RATE_WINDOW_MS = 10_000;
+const FRAMES_PER_WINDOW = 100;
+/** A client that goes on after its frames are refused is disconnected. */
+const FRAMES_BEFORE_CLOSING = 2 * FRAMES_PER_WINDOW;
+
+type Session = Pick<Viewer, 'id' | 'sessionId'>;
+
+/** Sign-out may have come between the handshake's check and the socket's registration. */
+async function greet(ctx: Context, socket: WebSocket, { id, sessionId }: Session): Promise<void> {
+  const isLive = sql<boolean>`${isActiveUser(id)}
+    and exists (select 1 from sessions where "tokenHash" = ${sessionId})`;
+  if (await holds(ctx, isLive)) sendFrame(socket, 'ready', {});
+  else socket.close(SOCKET_CLOSE.signedOut);
+}
+
+export function serveSocket(ctx: Context, socket: WebSocket, { id, sessionId }: Session): void {
+  if (ctx.sockets.countOf(id) >= SOCKETS_PER_PERSON) return socket.close(SOCKET_CLOSE.tooMuch);
+  ctx.sockets.add(id, sessionId, socket);
+
+  let windowEnd = 0;
+  let frames = 0;
+  // One after another, so that messages keep the order in which they were sent.
+  let turn = greet(ctx, socket, { id, sessionId }).catch(() =>
+    socket.close(SOCKET_CLOSE.reconnect),
+  );
+
+  socket.on('message', bytes => {
+    if (ctx.now() >= windowEnd) [windowEnd, frames] = [ctx.now() + RATE_WINDOW_MS, 0];
+    if (++frames > FRAMES_BEFORE_CLOSING) return socket.close(SOCKET_CLOSE.tooMuch);
+    const isTooFast = frames > FRAMES_PER_WINDOW;
+    turn = turn.then(async () => {
+      if (socket.readyState !== socket.OPEN) return;
+      await answerFrame(ctx, { socket, userId: id }, String(bytes), isTooFast);
+    });
+  });
+}
