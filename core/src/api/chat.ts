@@ -134,6 +134,8 @@ export const clientFrameSchemas = {
 export interface ChatFrames {
   ready: Record<string, never>;
   pong: Record<string, never>;
+  /** What I may see has changed, so nothing cached may be shown again. */
+  'access:changed': Record<string, never>;
   'message:ack': Message;
   'message:new': Message;
   'conversation:update': Conversation;

@@ -86,7 +86,7 @@ async function loadConversations(
       lastMessage: last ? toMessage(last) : null,
       lastMessageAt: isoTimeOrNull(row.lastMessageAt),
       unreadCount: row.unread ?? 0,
-      partnerReadPosition: (row.open && row.readPosition) || 0,
+      partnerReadPosition: row.open ? (row.readPosition ?? 0) : 0,
       closed: !row.open,
       safetyBanner: !row.acquainted,
     };

@@ -94,16 +94,3 @@ export async function openConversation(
   await moveToTop(tx, id, visitorId, 0);
   return conversation;
 }
-
-/** Sends `conversation:update` for every chat of two people, as after a block or its end. */
-export async function refreshChatsBetween(tx: Tx, first: string, second: string): Promise<void> {
-  const userIds = [first, second];
-  const rows = await tx.db
-    .selectFrom('conversations')
-    .select('id')
-    .where('ownerId', 'in', userIds)
-    .where('visitorId', 'in', userIds)
-    .where('lastMessageAt', 'is not', null)
-    .execute();
-  for (const { id } of rows) await tx.broadcast(conversationChanged, { id, userIds });
-}

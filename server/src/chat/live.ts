@@ -1,4 +1,5 @@
 import type { Context } from '../platform/context';
+import { blocksChanged } from '../safety/events';
 import { showConversation } from './conversation-view';
 import { conversationChanged } from './conversations';
 import { findMessage } from './message-view';
@@ -23,5 +24,8 @@ export function relayToSockets(ctx: Context): void {
     await update(message.conversationId, readers);
   });
   ctx.bus.on(conversationChanged, ({ id, userIds }) => update(id, connected(userIds)));
+  ctx.bus.on(blocksChanged, ({ blockerId, blockedId }) => {
+    for (const userId of [blockerId, blockedId]) ctx.sockets.send(userId, 'access:changed', {});
+  });
   ctx.bus.on(messagesRead, ({ partnerId, read }) => ctx.sockets.send(partnerId, 'read', read));
 }

@@ -1,10 +1,14 @@
 import type { ChatFrames } from '@giveaway/core';
+import { markSeen } from '../notifications/seen';
 import { signal } from '../platform/signal';
 import type { Tx } from '../platform/transaction';
 import { conversationChanged, isClosed, ownConversation, partnerOf } from './conversations';
 
 /** Broadcast, for the reader's partner. */
 export const messagesRead = signal<{ partnerId: string; read: ChatFrames['read'] }>('chat.read');
+
+/** Notifications that say no more than a line of the chat does. */
+const SHOWN_IN_CHAT = ['chat', 'reservedForYou', 'reservationEnded'] as const;
 
 /** The mark only ever moves forward, so two devices cannot undo each other. */
 export async function markRead(
@@ -32,6 +36,9 @@ export async function markRead(
     .executeTakeFirst();
   if (!moved) return;
 
+  if (moved.unread === 0) {
+ for (const kind of SHOWN_IN_CHAT) await markSeen(tx, userId, { conversationId, kind });
+}
   await tx.broadcast(conversationChanged, { id: conversationId, userIds: [userId] });
   if (await isClosed(tx, conversationId)) return;
   const partnerId = partnerOf(conversation, userId);

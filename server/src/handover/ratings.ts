@@ -11,6 +11,7 @@ import { loadPeople } from '../accounts/person';
 import type { RatingRow } from '../db/tables/handover';
 import type { PostRow } from '../db/tables/posts';
 import { notify } from '../notifications/notify';
+import { markSeen } from '../notifications/seen';
 import { isoTime, isRepeat } from '../platform/records';
 import type { Scope, Tx } from '../platform/transaction';
 import { visiblePost } from '../posts/queries';
@@ -121,6 +122,7 @@ export async function rate(
     }))
     .where('id', '=', ratee.id)
     .execute();
+  await markSeen(tx, raterId, { kind: 'rate', postId });
   if (!earlier) await notify(tx, { userId: ratee.id, kind: 'rated', actorId: raterId, postId });
   return toRating(row);
 }

@@ -99,6 +99,16 @@ export async function withdraw(tx: Tx, post: PostRow): Promise<PostRow> {
   return returnToActive(tx, post);
 }
 
+/** Ends what is reserved for someone: by one owner, or by everybody. */
+export async function releaseAllFor(tx: Tx, reservedForId: string, ownerId?: string): Promise<void> {
+  const posts = await tx.db
+    .selectFrom('posts')
+    .selectAll()
+    .where(post => post.and({ reservedForId, ownerId, status: 'reserved' }))
+    .execute();
+  for (const post of posts) await returnToActive(tx, post);
+}
+
 /** Closes a post. Without a receiver it has gone elsewhere, and nobody is rated. */
 export async function handOver(tx: Tx, post: PostRow, receiverId: string | null): Promise<PostRow> {
   if (post.status !== 'active' && post.status !== 'reserved') throw new ApiError('wrong_state');

@@ -2,11 +2,12 @@ import { ApiError } from '@giveaway/core';
 import type { Api } from '../http/api';
 import { postChanged } from '../posts/lifecycle';
 import { ownPost, showPost, toPost, visiblePost } from '../posts/queries';
+import { accountDeleted, userBlocked } from '../safety/events';
 import { listRatings, showProfile } from './profile';
 import { earnedChance, rate } from './ratings';
 import { planReminders, remind, reminderDue } from './reminders';
 import { listReplies, showHandover } from './replies';
-import { assertAsked, chooseReceiver, handOver, releasePost, withdraw } from './reservations';
+import { assertAsked, chooseReceiver, handOver, releaseAllFor, releasePost, withdraw } from './reservations';
 import { tellAskers } from './tell-askers';
 
 export function registerHandover({ ctx, route }: Api): void {
@@ -59,5 +60,10 @@ export function registerHandover({ ctx, route }: Api): void {
 
   ctx.events.on(postChanged, tellAskers);
   ctx.events.on(postChanged, planReminders);
+  ctx.events.on(accountDeleted, ({ userId }, tx) => releaseAllFor(tx, userId));
+  ctx.events.on(userBlocked, async ({ blockerId, blockedId }, tx) => {
+    await releaseAllFor(tx, blockerId, blockedId);
+    await releaseAllFor(tx, blockedId, blockerId);
+  });
   ctx.jobs.handle(reminderDue, reminder => ctx.transact(tx => remind(tx, reminder)));
 }

@@ -33,6 +33,7 @@ function noticeFor(
     return { ...toVisitor, code: 'reservedForYou', pickupAt, notifyAs: 'reservedForYou' };
   // Whoever received it was asked to rate, and has nothing more to hear about the post.
   if (was === 'received' || (is === 'received' && before.status === 'hidden')) return undefined;
+  if (after.status === 'hidden') return withdrew ? undefined : { ...toVisitor, code: 'paused' };
   if (is === 'received') {
     const code = after.type === 'repair' ? 'repaired' : 'handedOver';
     return { ...toVisitor, code, notifyAs: null };

@@ -1,10 +1,10 @@
 import { SOCKET_CLOSE } from '@giveaway/core';
+import { sql } from 'kysely';
 import type { WebSocket } from 'ws';
 import type { Viewer } from '../http/viewer';
 import type { Context } from '../platform/context';
 import { holds } from '../visibility/check';
 import { isActiveUser } from '../visibility/people';
-import { sql } from 'kysely';
 import { answerFrame, sendFrame } from './frames';
 
 const SOCKETS_PER_PERSON = 10;

@@ -1,1 +1,6 @@
-export function useSocket(): void {}
+import { useEffect } from 'react';
+import { keepSocketOpen } from '../socket';
+
+export function useSocket(): void {
+  useEffect(keepSocketOpen, []);
+}
