@@ -41,7 +41,12 @@ const NOTICES = {
     },
   },
   expired: { told: { en: 'The post has expired', de: 'Der Beitrag ist abgelaufen' } },
-  paused: { told: { en: 'The post is not available at the moment', de: 'Der Beitrag ist zurzeit nicht verfügbar' } },
+  paused: {
+    told: {
+      en: 'The post is not available at the moment',
+      de: 'Der Beitrag ist zurzeit nicht verfügbar',
+    },
+  },
   gone: {
     told: {
       en: 'This one is gone. Thank you for writing.',

@@ -37,8 +37,8 @@ export async function markRead(
   if (!moved) return;
 
   if (moved.unread === 0) {
- for (const kind of SHOWN_IN_CHAT) await markSeen(tx, userId, { conversationId, kind });
-}
+    for (const kind of SHOWN_IN_CHAT) await markSeen(tx, userId, { conversationId, kind });
+  }
   await tx.broadcast(conversationChanged, { id: conversationId, userIds: [userId] });
   if (await isClosed(tx, conversationId)) return;
   const partnerId = partnerOf(conversation, userId);

@@ -100,7 +100,11 @@ export async function withdraw(tx: Tx, post: PostRow): Promise<PostRow> {
 }
 
 /** Ends what is reserved for someone: by one owner, or by everybody. */
-export async function releaseAllFor(tx: Tx, reservedForId: string, ownerId?: string): Promise<void> {
+export async function releaseAllFor(
+  tx: Tx,
+  reservedForId: string,
+  ownerId?: string,
+): Promise<void> {
   const posts = await tx.db
     .selectFrom('posts')
     .selectAll()

@@ -7,7 +7,14 @@ import { listRatings, showProfile } from './profile';
 import { earnedChance, rate } from './ratings';
 import { planReminders, remind, reminderDue } from './reminders';
 import { listReplies, showHandover } from './replies';
-import { assertAsked, chooseReceiver, handOver, releaseAllFor, releasePost, withdraw } from './reservations';
+import {
+  assertAsked,
+  chooseReceiver,
+  handOver,
+  releaseAllFor,
+  releasePost,
+  withdraw,
+} from './reservations';
 import { tellAskers } from './tell-askers';
 
 export function registerHandover({ ctx, route }: Api): void {
