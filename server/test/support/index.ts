@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { inject, onTestFinished } from 'vitest';
 import { runSql } from './postgres';
 import { Town } from './town';
@@ -20,4 +23,11 @@ export async function openTown(env = {}, replacements = {}): Promise<Town> {
   const town = await Town.open({ ...(await emptyDatabase()), ...env }, replacements);
   onTestFinished(() => town.close());
   return town;
+}
+
+/** An empty folder, removed when the test ends. */
+export async function scratchFolder(): Promise<string> {
+  const folder = await mkdtemp(join(tmpdir(), 'giveaway-test-'));
+  onTestFinished(() => rm(folder, { recursive: true, force: true }));
+  return folder;
 }

@@ -6,10 +6,17 @@ import { builtPath } from '../../src/platform/paths';
 import type { Environment } from '../../src/platform/settings';
 
 const CLI = [process.execPath, builtPath('server', 'cli.js')];
+/** A command that wrongly keeps running must not outlive its test. */
+const COMMAND_TIMEOUT_MS = 100_000;
 
-function launch([program = '', ...args]: string[], env: Environment): ChildProcess {
+function launch(
+  [program = '', ...args]: string[],
+  env: Environment,
+  timeout?: number,
+): ChildProcess {
   return spawn(program, args, {
     env: { PATH: process.env.PATH, ...env },
+    timeout,
     stdio: ['ignore', 'pipe', 'pipe'],
   });
 }
@@ -19,7 +26,7 @@ export async function runCommand(
   args: string[],
   env: Environment,
 ): Promise<{ code: number; stdout: string; stderr: string }> {
-  const child = launch([...CLI, ...args], env);
+  const child = launch([...CLI, ...args], env, COMMAND_TIMEOUT_MS);
   const output = { stdout: '', stderr: '' };
   child.stdout?.on('data', chunk => (output.stdout += chunk));
   child.stderr?.on('data', chunk => (output.stderr += chunk));
