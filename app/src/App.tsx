@@ -10,6 +10,7 @@ import { SessionGate } from './navigation/SessionGate';
 import { queryClient } from './services/api';
 import { useConnectionWatch } from './services/api/useConnectionWatch';
 import { applyAppearance, hideSplash } from './services/device.service';
+import './services/push/inbox-task.service';
 import { restoreSession } from './services/session.service';
 import { useSettings } from './stores/settings.store';
 

@@ -20,6 +20,7 @@ export const LIMITS = {
   photoEdgePx: 1600,
   clearOutPhotos: 25,
   activePosts: 20,
+  offersPerPost: 3,
   alerts: 10,
   alertPushesPerDay: 10,
   conversationStartsPerDay: 30,

@@ -1,4 +1,5 @@
 import type { Notification, NotificationKind } from './api/notifications';
+import { NOTICE_CODES, noticeText } from './chat-notices';
 import { distanceLabel } from './geo/distance';
 import { LIMITS } from './limits';
 import type { Locale, PostType } from './vocabulary';
@@ -122,8 +123,9 @@ export function notificationText(notification: Notification, locale: Locale): No
   const { kind, post, actorName, groupName, count } = notification;
   const { someone, types, kinds } = { en, de }[locale];
   const detail = notification.detail ?? '';
+  const actor = actorName ?? someone;
   const [title, body] = kinds[kind]({
-    actor: actorName ?? someone,
+    actor,
     title: post?.title ?? '',
     group: groupName ?? '',
     distance: post ? distanceLabel(post.distanceKm, locale) : '',
@@ -131,7 +133,10 @@ export function notificationText(notification: Notification, locale: Locale): No
     detail: (kind === 'postHidden' && WHY_HIDDEN[detail]?.[locale]) || detail,
     count,
   });
-  return { title, body };
+  // What the server wrote into a chat says more than "New message" would.
+  const notice = notification.conversationId && NOTICE_CODES.find(code => code === detail);
+  if (!notice) return { title, body };
+  return { title: noticeText(notice, { isTold: true, partnerName: actor, locale }), body };
 }
 
 /** The address that opens a notification from outside the app. */

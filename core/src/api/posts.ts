@@ -115,6 +115,8 @@ export const newPostSchema = postFields
     groupId: id.nullish(),
     /** For a Wanted post: a search alert saved with it. A refused alert never loses the post. */
     alert: z.object({ keywords: z.string().max(4000), radiusKm: radiusKm.optional() }).optional(),
+    /** For an offer: Wanted posts whose owners get it in a chat. A refusal never loses the post. */
+    offerTo: z.array(id).max(LIMITS.offersPerPost).optional(),
   })
   .refine(hasWholePlace, halfPlace)
   .superRefine((post, context) => {
@@ -156,6 +158,8 @@ export const postRoutes = {
     response: postSchema.extend({
       /** The error code, if the post's alert could not be saved. */
       alertRefusal: z.string().optional(),
+      /** The error code, if one of `offerTo` could not be written to. */
+      offerRefusal: z.string().optional(),
     }),
   },
   getPost: {

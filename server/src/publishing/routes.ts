@@ -2,8 +2,9 @@ import { saveWantedAlert } from '../alerts/write';
 import type { Api } from '../http/api';
 import { selectPosts, toPost } from '../posts/queries';
 import { createPost } from '../posts/write';
+import { offerToSeekers } from './offer';
 
-/** Publishing stands above posts and alerts, since it saves one of each together. */
+/** Publishing stands above posts, alerts and chats, since it writes to them together. */
 export function registerPublishing({ ctx, route }: Api): void {
   route('createPost', ({ viewer, body }) =>
     ctx.transact(async tx => {
@@ -11,7 +12,8 @@ export function registerPublishing({ ctx, route }: Api): void {
       // Read without the visibility rule: a repeat also answers for a post deleted since.
       const post = await selectPosts(tx).where('posts.seq', '=', seq).executeTakeFirstOrThrow();
       const alertRefusal = body.alert && (await saveWantedAlert(tx, viewer, post, body.alert));
-      return { ...toPost(post, viewer, tx.now()), alertRefusal };
+      const offerRefusal = await offerToSeekers(tx, post, body.offerTo ?? []);
+      return { ...toPost(post, viewer, tx.now()), alertRefusal, offerRefusal };
     }),
   );
 }

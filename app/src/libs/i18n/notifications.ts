@@ -6,7 +6,6 @@ export const notifications = defineTexts(
     new: 'New',
     empty: 'Nothing new',
     emptyHint: 'Matches for your search alerts, messages and news about your posts show up here.',
-    ask: 'Ask for something',
     settings: 'Notification settings',
     undecided: 'Hear about matches and messages while you do something else.',
     allow: 'Turn on notifications',
@@ -19,7 +18,6 @@ export const notifications = defineTexts(
     empty: 'Nichts Neues',
     emptyHint:
       'Hier erscheinen Treffer deiner Suchaufträge, Nachrichten und Neues zu deinen Beiträgen.',
-    ask: 'Etwas suchen',
     settings: 'Einstellungen für Mitteilungen',
     undecided: 'Erfahre von Treffern und Nachrichten, während du etwas anderes machst.',
     allow: 'Mitteilungen einschalten',

@@ -10,6 +10,7 @@ import { useApiList } from '../../services/api';
 import { InboxButton } from '../Inbox/InboxButton';
 import { OutboxBanner } from '../Posting/OutboxBanner';
 import { SaveSearchButton } from '../Wanted/SaveSearchButton';
+import { WantedEntry } from '../Wanted/WantedEntry';
 import { EmptyFeed } from './EmptyFeed';
 import { FilterChips, type Filters } from './FilterChips';
 import { LooseMatches } from './LooseMatches';
@@ -40,7 +41,11 @@ export default function HomeScreen(): ReactElement {
           <Column gap="sm">
             <SearchField label={t('home.search')} value={typed} onChangeText={setTyped} />
             <FilterChips value={filters} onChange={setFilters} />
-            {keywords !== '' && <SaveSearchButton keywords={keywords} {...filters} />}
+            {keywords || filters.category ? (
+              <SaveSearchButton keywords={keywords} {...filters} />
+            ) : (
+              <WantedEntry />
+            )}
             <OutboxBanner />
           </Column>
         }

@@ -1,3 +1,17 @@
-export function InboxButton(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { IconButton } from '../../components';
+import { useT } from '../../libs/i18n';
+import { useInbox } from '../../services/push/useInbox';
+
+export function InboxButton(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="bell-outline"
+      label={useT()('notifications.title')}
+      badge={useInbox()?.unseen}
+      onPress={() => navigation.navigate('Inbox')}
+    />
+  );
 }

@@ -4,4 +4,6 @@ export type InboxParams = {
   Inbox: undefined;
 };
 
-export const inboxRoutes: FeatureRoutes<InboxParams> = {};
+export const inboxRoutes: FeatureRoutes<InboxParams> = {
+  Inbox: { path: 'inbox', load: () => import('./InboxScreen') },
+};

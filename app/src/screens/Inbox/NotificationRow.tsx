@@ -1,0 +1,42 @@
+import { notificationText, type Notification, type NotificationKind } from '@giveaway/core';
+import type { ReactElement } from 'react';
+import { Badge, IconDisc, PostThumb, RowCard, type IconName } from '../../components';
+import { formatAge } from '../../libs/format';
+import { useLanguage, useT } from '../../libs/i18n';
+import { destinationOf, openNotification } from '../../services/push/open';
+
+const PICTURE = 56;
+
+function iconOf(kind: NotificationKind): IconName {
+  if (kind === 'chat') return 'chat-outline';
+  if (kind.startsWith('group')) return 'account-group-outline';
+  if (kind.startsWith('place')) return 'map-marker-outline';
+  return kind.startsWith('rate') ? 'star-outline' : 'bell-outline';
+}
+
+interface NotificationRowProps {
+  notification: Notification;
+  isNew: boolean;
+}
+
+export function NotificationRow({ notification, isNew }: NotificationRowProps): ReactElement {
+  const t = useT();
+  const { title, body } = notificationText(notification, useLanguage());
+  const { post, kind, createdAt } = notification;
+  return (
+    <RowCard
+      leading={
+        post ? (
+          <PostThumb post={post} size={PICTURE} />
+        ) : (
+          <IconDisc icon={iconOf(kind)} size={PICTURE} />
+        )
+      }
+      title={title}
+      status={body}
+      detail={formatAge(createdAt)}
+      onPress={destinationOf(notification) && (() => openNotification(notification))}
+      trailing={isNew && <Badge tone="accent" label={t('notifications.new')} />}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { useState, type ReactElement } from 'react';
+import { Card, Chip, ChipRow, RadiusPicker, SwitchRow } from '../../components';
+import { useT } from '../../libs/i18n';
+import { KeywordChips } from './KeywordChips';
+
+export interface WantedAlert {
+  keywords: string;
+  radiusKm: number;
+}
+
+interface AlertChoiceProps {
+  on: boolean;
+  value: WantedAlert;
+  onChange: (alert: WantedAlert, on: boolean) => void;
+  error?: string;
+}
+
+/** The search alert that goes out with a Wanted post. */
+export function AlertChoice({ on, value, onChange, error }: AlertChoiceProps): ReactElement {
+  const t = useT();
+  const [radiusOpen, setRadiusOpen] = useState(false);
+  return (
+    <Card style={{ gap: 4, paddingVertical: 4 }}>
+      <SwitchRow
+        icon="bell-ring-outline"
+        label={t('wanted.create.tellMe')}
+        value={on}
+        onChange={switched => onChange(value, switched)}
+      />
+      {on && (
+        <KeywordChips
+          value={value.keywords}
+          onChange={keywords => onChange({ ...value, keywords }, true)}
+          error={error}
+        />
+      )}
+      {on && radiusOpen && (
+        <RadiusPicker
+          value={value.radiusKm}
+          onChange={radiusKm => onChange({ ...value, radiusKm }, true)}
+        />
+      )}
+      {on && !radiusOpen && (
+        <ChipRow>
+          <Chip
+            icon="map-marker-radius-outline"
+            label={t('wanted.create.within', { km: value.radiusKm })}
+            onPress={() => setRadiusOpen(true)}
+          />
+        </ChipRow>
+      )}
+    </Card>
+  );
+}

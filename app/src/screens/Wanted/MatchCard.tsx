@@ -1,0 +1,61 @@
+import type { Match } from '@giveaway/core';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, InlineError, PostThumb, Row, RowCard } from '../../components';
+import { formatAge, formatDistance } from '../../libs/format';
+import { useT } from '../../libs/i18n';
+import { useApiMutation } from '../../services/api';
+import { useOpenChat } from './useOpenChat';
+
+function availabilityOf({ available, post }: Match): 'available' | 'reserved' | 'lent' | 'gone' {
+  if (available) return 'available';
+  return post.status === 'reserved' || post.status === 'lent' ? post.status : 'gone';
+}
+
+export function MatchCard({ match }: { match: Match }): ReactElement {
+  const { post, word, available } = match;
+  const { id: postId, title } = post;
+  const t = useT();
+  const navigation = useNavigation();
+  const chat = useOpenChat(postId);
+  const dismiss = useApiMutation('dismissMatch', { invalidates: ['matches'] });
+  const status = [t(`wanted.matches.${availabilityOf(match)}`)];
+  const facts = available ? [t(`common.types.${post.type}`), formatDistance(post.distanceKm)] : [];
+  const reason = word ? t('wanted.matches.word', { word }) : t('wanted.matches.category');
+  return (
+    <RowCard
+      leading={<PostThumb post={post} />}
+      title={title}
+      status={[...status, ...facts].join(' · ')}
+      detail={`${reason} · ${formatAge(post.createdAt)}`}
+      onPress={available ? () => navigation.navigate('PostDetail', { postId }) : undefined}
+    >
+      <InlineError error={chat.error ?? dismiss.error} />
+      <Row style={styles.actions}>
+        <Button
+          small
+          variant="outline"
+          label={t('wanted.matches.dismiss')}
+          accessibilityLabel={t('wanted.matches.dismissNamed', { title })}
+          busy={dismiss.isPending}
+          onPress={() => dismiss.mutate({ params: { postId } })}
+          style={styles.action}
+        />
+        {available && (
+          <Button
+            small
+            variant="accent"
+            label={t('wanted.matches.contact')}
+            accessibilityLabel={t('wanted.matches.contactAbout', { title })}
+            busy={chat.isPending}
+            onPress={() => chat.mutate(undefined)}
+            style={styles.action}
+          />
+        )}
+      </Row>
+    </RowCard>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { flexWrap: 'wrap' }, action: { flexGrow: 1 } });

@@ -1,0 +1,74 @@
+import { keywordRefusal, keywordsField, geohash5Of, type Point } from '@giveaway/core';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { PostThumb, Section, Text, Touchable } from '../../components';
+import { formatDistance } from '../../libs/format';
+import { useDebounced } from '../../libs/hooks/useDebounced';
+import { useT } from '../../libs/i18n';
+import { space } from '../../libs/theme';
+import { useApiQuery } from '../../services/api';
+
+const TILE = 104;
+
+interface NearbyOffersProps {
+  keywords: string;
+  radiusKm: number;
+  /** Where the post will be, if not at home. */
+  place?: Point | null;
+}
+
+/** What is on offer already. It is only a help, so it keeps quiet while it has no answer. */
+export function NearbyOffers({
+  keywords,
+  radiusKm,
+  place,
+}: NearbyOffersProps): ReactElement | null {
+  const t = useT();
+  const navigation = useNavigation();
+  const q = useDebounced(keywords);
+  const enabled = !keywordRefusal(q) && keywordsField.safeParse(q).success;
+  const offers = useApiQuery(
+    'previewOffers',
+    { query: { q, radiusKm, geohash5: place ? geohash5Of(place) : undefined } },
+    { enabled, keepPrevious: true, gcTime: 0 },
+  ).data?.items;
+  if (!enabled || !offers) return null;
+  if (offers.length === 0) {
+    return <Text variant="secondary">{t('wanted.create.noneNearby', { km: radiusKm })}</Text>;
+  }
+  return (
+    <Section title={t('wanted.create.nearby')}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.strip}
+        contentContainerStyle={styles.tiles}
+      >
+        {offers.map(post => (
+          <Touchable
+            key={post.id}
+            onPress={() => navigation.navigate('PostDetail', { postId: post.id })}
+            style={styles.tile}
+          >
+            <PostThumb post={post} size={TILE} style={styles.photo} />
+            <Text variant="secondary" color="title" numberOfLines={2}>
+              {post.title}
+            </Text>
+            <Text variant="caption" color="accent">
+              {t(`common.types.${post.type}`)} · {formatDistance(post.distanceKm)}
+            </Text>
+          </Touchable>
+        ))}
+      </ScrollView>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { marginHorizontal: -space.xl, marginTop: space.xs },
+  tiles: { paddingHorizontal: space.xl, gap: space.md },
+  tile: { width: TILE },
+  photo: { marginBottom: space.xs },
+});

@@ -1,0 +1,77 @@
+import { LIMITS, visibleLength, type Post } from '@giveaway/core';
+import { useEffect, type ReactElement } from 'react';
+import { Avatar, Banner, Chip, Column, Row, Text } from '../../components';
+import { formatDistance } from '../../libs/format';
+import { useDebounced } from '../../libs/hooks/useDebounced';
+import { useT } from '../../libs/i18n';
+import { useApiQuery } from '../../services/api';
+import { useMe } from '../../stores/session.store';
+
+interface WaitingNeighboursProps {
+  title: string;
+  /** The audience of the offer, if it is a group. */
+  groupId?: string | null;
+  /** The Wanted posts whose owners get the offer once it is published. */
+  value: string[];
+  onChange: (postIds: string[]) => void;
+}
+
+/** Who nearby asks for the thing that is being given away. */
+export function WaitingNeighbours(props: WaitingNeighboursProps): ReactElement | null {
+  const { groupId, value, onChange } = props;
+  const t = useT();
+  const me = useMe();
+  const q = useDebounced(props.title.trim());
+  const length = visibleLength(q);
+  const enabled = length >= LIMITS.title.min && length <= LIMITS.title.max;
+  const found = useApiQuery(
+    'previewWanted',
+    { query: { q } },
+    { enabled, keepPrevious: true, gcTime: 0 },
+  );
+  // Only a Wanted post from the same group shows that its owner may see a group's offer.
+  const mayGetIt = (post: Post): boolean =>
+    post.ownerId !== me.id && (!groupId || post.groupId === groupId);
+  const waiting = (enabled ? (found.data?.items ?? []) : [])
+    .filter(mayGetIt)
+    .slice(0, LIMITS.offersPerPost);
+
+  // A choice that a changed title has taken off the screen must not be sent unseen.
+  const settled = !enabled || (found.isSuccess && !found.isPlaceholderData);
+  const kept = value.filter(id => waiting.some(post => post.id === id));
+  useEffect(() => {
+    if (settled && kept.length < value.length) onChange(kept);
+  });
+
+  if (waiting.length === 0) return null;
+  return (
+    <Banner
+      icon="account-search-outline"
+      title={t('wanted.waiting.title', { count: waiting.length })}
+      text={t('wanted.waiting.hint')}
+    >
+      {waiting.map(({ id, owner, title, distanceKm }) => {
+        const chosen = value.includes(id);
+        return (
+          <Row key={id} gap="md" role="group" aria-label={`${owner.displayName}: ${title}`}>
+            <Avatar name={owner.displayName} photoKey={owner.avatarKey} size={36} />
+            <Column grow>
+              <Text variant="cardTitle" numberOfLines={2}>
+                {title}
+              </Text>
+              <Text variant="secondary" color="text">
+                {owner.displayName} · {formatDistance(distanceKm)}
+              </Text>
+            </Column>
+            <Chip
+              label={t('wanted.waiting.offer')}
+              icon={chosen ? 'check' : 'gift-outline'}
+              selected={chosen}
+              onPress={() => onChange(chosen ? kept.filter(other => other !== id) : [...kept, id])}
+            />
+          </Row>
+        );
+      })}
+    </Banner>
+  );
+}

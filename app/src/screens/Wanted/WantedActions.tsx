@@ -1,0 +1,108 @@
+import type { Handover, Post } from '@giveaway/core';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, Row } from '../../components';
+import { useT } from '../../libs/i18n';
+import { useApiQuery } from '../../services/api';
+import { useMe } from '../../stores/session.store';
+import { GotItSheet } from './GotItSheet';
+import { IHaveThisSheet } from './IHaveThisSheet';
+
+interface ActionsProps {
+  post: Post;
+  handover?: Handover;
+}
+
+function MatchesButton({ post }: ActionsProps): ReactElement {
+  const t = useT();
+  const navigation = useNavigation();
+  const alerts = useApiQuery('alerts').data?.items;
+  const alertId = alerts?.find(alert => alert.postId === post.id)?.id;
+  const query = { alertId, loose: false };
+  const found = useApiQuery('matches', { query }, { enabled: !!alertId }).data;
+  const count = found ? ` (${found.items.length}${found.nextCursor ? '+' : ''})` : '';
+  const lacksAlert = alerts && !alertId;
+
+  function open(): void {
+    if (lacksAlert) navigation.navigate('NewAlert', { postId: post.id, title: post.title });
+    else if (alertId) navigation.navigate('AlertMatches', { alertId });
+    else navigation.navigate('Matches');
+  }
+
+  return (
+    <Button
+      small
+      variant="outline"
+      label={lacksAlert ? t('wanted.own.addAlert') : t('wanted.matches.title') + count}
+      onPress={open}
+      style={styles.grow}
+    />
+  );
+}
+
+function SeekerActions({ post, handover }: ActionsProps): ReactElement {
+  const t = useT();
+  const navigation = useNavigation();
+  const [closing, setClosing] = useState(false);
+  return (
+    <>
+      <Row style={styles.wrap}>
+        <Button
+          small
+          variant="outline"
+          label={t('wanted.own.offers') + (handover ? ` (${handover.replyCount})` : '')}
+          onPress={() => navigation.navigate('Replies', { postId: post.id })}
+          style={styles.grow}
+        />
+        <MatchesButton post={post} />
+      </Row>
+      <Button icon="check" label={t('wanted.own.gotIt')} onPress={() => setClosing(true)} />
+      {closing && (
+        <GotItSheet
+          postId={post.id}
+          giverId={post.reservedForId}
+          onClose={() => setClosing(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function GiverActions({ post, handover }: ActionsProps): ReactElement {
+  const t = useT();
+  const navigation = useNavigation();
+  const [offering, setOffering] = useState(false);
+  const conversationId = handover?.conversationId;
+  return (
+    <>
+      {!!conversationId && (
+        <Button
+          small
+          variant="outline"
+          label={t('wanted.have.openChat')}
+          onPress={() => navigation.navigate('Chat', { conversationId })}
+        />
+      )}
+      <Button
+        icon="gift-outline"
+        label={t('wanted.have.label')}
+        onPress={() => setOffering(true)}
+      />
+      {offering && <IHaveThisSheet post={post} onClose={() => setOffering(false)} />}
+    </>
+  );
+}
+
+/** The pinned actions of a Wanted post. Once it is settled, they are those of any handover. */
+export function WantedActions({ post }: { post: Post }): ReactElement | null {
+  const isMine = useMe().id === post.ownerId;
+  const handover = useApiQuery('getHandover', { params: { id: post.id } }).data;
+  const isOpen = post.status === 'active' && !post.expired;
+  if (isMine && (isOpen || post.status === 'reserved')) {
+    return <SeekerActions post={post} handover={handover} />;
+  }
+  return isOpen ? <GiverActions post={post} handover={handover} /> : null;
+}
+
+const styles = StyleSheet.create({ wrap: { flexWrap: 'wrap' }, grow: { flexGrow: 1 } });
