@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import { useT } from '../libs/i18n';
 import { palettes, useScheme } from '../libs/theme';
+import { ReportHost } from '../screens/Safety/ReportHost';
 import { navigationRef } from '../services/navigation.service';
 import { useCrashReports } from '../services/signed-in/useCrashReports';
 import { useOutbox } from '../services/signed-in/useOutbox';
@@ -47,6 +48,7 @@ export default function AppNavigator(): ReactElement {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {screens}
       </Stack.Navigator>
+      <ReportHost />
     </NavigationContainer>
   );
 }

@@ -6,6 +6,8 @@ import type { RouteTable } from './route';
 export const PUBLIC_PAGES = ['rules', 'privacy', 'imprint', 'delete-account'] as const;
 export type PublicPage = (typeof PUBLIC_PAGES)[number];
 
+export const EXPORT_FILE_NAME = 'giveaway-export.zip';
+
 export const privacyRoutes = {
   myFigures: {
     method: 'GET',

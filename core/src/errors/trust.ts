@@ -17,6 +17,16 @@ export const trustErrors = {
     en: 'You have sent 50 reports in one day. Please go on tomorrow.',
     de: 'Du hast an einem Tag 50 Meldungen gesendet. Bitte mach morgen weiter.',
   },
+  export_limit: {
+    status: 429,
+    en: 'You have just exported your data several times. Please try again in an hour.',
+    de: 'Du hast deine Daten gerade mehrmals exportiert. Bitte versuch es in einer Stunde noch einmal.',
+  },
+  undo_newer_first: {
+    status: 409,
+    en: 'This place was changed again later. Undo that first.',
+    de: 'Dieser Ort wurde später noch einmal geändert. Nimm zuerst das zurück.',
+  },
   not_a_post: {
     status: 409,
     en: 'Only posts can be hidden.',

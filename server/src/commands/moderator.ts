@@ -1,3 +1,47 @@
+import { emailAddress } from '@giveaway/core';
 import type { Command } from 'commander';
+import type { UserRow } from '../db/tables/accounts';
+import type { Context } from '../platform/context';
+import { withContext } from './with-context';
 
-export function addModeratorCommands(_program: Command): void {}
+export async function accountByEmail(ctx: Context, typed: string): Promise<UserRow> {
+  const email = emailAddress.safeParse(typed).data;
+  if (!email) throw new Error(`"${typed}" is not an e-mail address.`);
+  const user = await ctx.db
+    .selectFrom('users')
+    .selectAll()
+    .where('email', '=', email)
+    .executeTakeFirst();
+  if (!user) {
+    throw new Error(
+      `No account has the address ${email}. It exists after the first sign-in; also check DATA_DIR and DATABASE_URL.`,
+    );
+  }
+  return user;
+}
+
+function setRole(typed: string, role: UserRow['role']): Promise<void> {
+  return withContext(async ctx => {
+    const { id, email } = await accountByEmail(ctx, typed);
+    await ctx.transact(tx =>
+      tx.db.updateTable('users').set({ role }).where('id', '=', id).execute(),
+    );
+    console.log(`${email} is ${role === 'moderator' ? 'now' : 'not'} a moderator.`);
+  });
+}
+
+export function addModeratorCommands(program: Command): void {
+  const moderator = program
+    .command('moderator')
+    .description('name moderators, also while the server runs');
+  moderator
+    .command('add')
+    .description('give an account the Moderation tab')
+    .argument('<email>')
+    .action((email: string) => setRole(email, 'moderator'));
+  moderator
+    .command('remove')
+    .description('make it an ordinary account again')
+    .argument('<email>')
+    .action((email: string) => setRole(email, 'user'));
+}

@@ -7,12 +7,13 @@ import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { ZodType } from 'zod';
 import type { Context } from '../platform/context';
 import { manifest } from '../platform/paths';
+import { sentryDsn } from '../privacy/sentry';
 import { toApiError } from './errors';
 
 const JSON_BODY_BYTES = 128 * 1024;
 const REQUEST_TIMEOUT_MS = 5 * 60_000;
 
-export async function createFastify({ settings, log }: Context): Promise<FastifyInstance> {
+export async function createFastify({ env, settings, log }: Context): Promise<FastifyInstance> {
   // Logs name a route's pattern and never its address, which may hold coordinates or tile numbers.
   function refuse(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
     const refusal = toApiError(error);
@@ -53,6 +54,7 @@ export async function createFastify({ settings, log }: Context): Promise<Fastify
   );
 
   const isSecure = settings.PUBLIC_URL?.startsWith('https:') ?? false;
+  const dsn = sentryDsn(env);
   await fastify.register(cookie);
   await fastify.register(helmet, {
     strictTransportSecurity: isSecure && { includeSubDomains: false },
@@ -61,7 +63,7 @@ export async function createFastify({ settings, log }: Context): Promise<Fastify
     contentSecurityPolicy: {
       directives: {
         'img-src': ["'self'", 'data:', 'blob:'],
-        'connect-src': ["'self'", 'blob:'],
+        'connect-src': ["'self'", 'blob:', ...(dsn ? [new URL(dsn).origin] : [])],
         'font-src': ["'self'", 'data:'],
         'style-src': ["'self'", "'unsafe-inline'"],
         // It would break plain HTTP on a local network.

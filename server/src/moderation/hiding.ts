@@ -1,15 +1,21 @@
-import { HIDING_KINDS, type HidingKind, type ReportReason } from '@giveaway/core';
+import { HIDING_KINDS, type HidingKind, type PostStatus, type ReportReason } from '@giveaway/core';
 import type { PostRow } from '../db/tables/posts';
 import type { ActionRow } from '../db/tables/trust';
 import { notify } from '../notifications/notify';
 import type { Tx } from '../platform/transaction';
 import { changePost, returnToActive } from '../posts/lifecycle';
+import { holds } from '../visibility/check';
+import { personVisibleTo } from '../visibility/people';
 import { logAction, markUndone, standingActions } from './log';
 
 interface Hiding {
   kind: HidingKind;
   actorId: string | null;
   reason?: ReportReason;
+}
+
+export function postById(tx: Tx, id: string): Promise<PostRow> {
+  return tx.db.selectFrom('posts').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
 }
 
 /** Hides a post, logs that, and tells its owner the reason but not who acted. */
@@ -32,26 +38,52 @@ export async function hidePost(tx: Tx, post: PostRow, hiding: Hiding): Promise<A
   });
 }
 
-async function restore(tx: Tx, post: PostRow, previous: string | null): Promise<void> {
-  if (previous === 'done' || previous === 'lent') await changePost(tx, post, { status: previous });
-  else await returnToActive(tx, post);
+/** Brings a post back as it was, once no hiding stands against it any more. */
+export async function restoreUnlessHidden(
+  tx: Tx,
+  post: PostRow,
+  previous: string | null,
+): Promise<void> {
+  const standing = await standingActions(tx, post.id, HIDING_KINDS);
+  if (post.status !== 'hidden' || standing.length > 0) return;
+  const status = await statusToRestore(tx, post, previous);
+  await (status ? changePost(tx, post, { status }) : returnToActive(tx, post));
   await notify(tx, { userId: post.ownerId, kind: 'postRestored', postId: post.id });
 }
 
+/** A reservation or a loan may have ended while the post was hidden. */
+async function statusToRestore(
+  tx: Tx,
+  post: PostRow,
+  previous: string | null,
+): Promise<PostStatus | undefined> {
+  if (previous === 'done') return 'done';
+  const loan = await tx.db
+    .selectFrom('loans')
+    .select('id')
+    .where('postId', '=', post.id)
+    .where('status', '=', 'active')
+    .executeTakeFirst();
+  if (loan) return 'lent';
+  const { reservedForId, ownerId } = post;
+  const isStillReserved =
+    previous === 'reserved' &&
+    reservedForId &&
+    (await holds(tx, personVisibleTo(reservedForId, ownerId)));
+  return isStillReserved ? 'reserved' : undefined;
+}
+
 /**
- * Undoes the hiding of one kind and says whether there was any. The post returns once no other
- * hiding stands, so that a group's admin cannot overrule a moderator.
+ * Undoes the hiding of one kind and says whether there was any. Other kinds still hold, so that a
+ * group's admin cannot overrule a moderator.
  */
 export async function unhidePost(
   tx: Tx,
   post: PostRow,
   { kind, actorId }: { kind: HidingKind; actorId: string },
 ): Promise<boolean> {
-  const standing = await standingActions(tx, post.id, HIDING_KINDS);
-  const lifted = standing.filter(action => action.kind === kind);
+  const lifted = await standingActions(tx, post.id, [kind]);
   for (const action of lifted) await markUndone(tx, action, actorId);
-  if (lifted[0] && lifted.length === standing.length && post.status === 'hidden') {
-    await restore(tx, post, lifted[0].previous);
-  }
+  if (lifted[0]) await restoreUnlessHidden(tx, post, lifted[0].previous);
   return lifted.length > 0;
 }

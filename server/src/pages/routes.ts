@@ -1,3 +1,47 @@
+import { existsSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { LOCALES, PUBLIC_PAGES, type Locale, type PublicPage } from '@giveaway/core';
+import * as z from 'zod';
 import type { Api } from '../http/api';
+import { parseSettings } from '../platform/settings';
+import { sentryDsn } from '../privacy/sentry';
+import { PAGE_TEXTS, renderPage } from './render';
 
-export function registerPages(_api: Api): void {}
+const settings = z.object({
+  OPERATOR_CONTACT: z.string().optional(),
+  PAGES_DIR: z.string().refine(existsSync, 'must be a folder that exists').optional(),
+});
+
+const asPlainMarkdown = (text: string): string => text.replace(/[\\`*_[\]<>&#]/g, '\\$&');
+
+/** Rules, privacy, contact and account deletion, which app stores want readable without the app. */
+export function registerPages({ ctx, fastify }: Api): void {
+  const { OPERATOR_CONTACT = ctx.settings.MAIL_FROM, PAGES_DIR } = parseSettings(settings, ctx.env);
+  const folder = PAGES_DIR ?? join(ctx.settings.DATA_DIR, 'pages');
+  const reportsCrashes = sentryDsn(ctx.env) !== null;
+
+  async function markdownOf(page: PublicPage, locale: Locale): Promise<string> {
+    const { bodies, noContact, crashReports } = PAGE_TEXTS[locale];
+    const own = [`${page}.${locale}.md`, `${page}.md`]
+      .map(name => join(folder, name))
+      .find(existsSync);
+    const markdown = own ? new TextDecoder().decode(await readFile(own)) : bodies[page];
+    return markdown
+      .replaceAll('{{contact}}', () => asPlainMarkdown(OPERATOR_CONTACT ?? noContact))
+      .replaceAll('{{crashReports}}', crashReports[reportsCrashes ? 'on' : 'off']);
+  }
+
+  for (const page of PUBLIC_PAGES) {
+    fastify.get<{ Querystring: { lang?: unknown } }>(
+      `/${page}`,
+      { schema: { hide: true } },
+      async ({ query, headers }, reply) => {
+        const wanted = String(query.lang ?? headers['accept-language']);
+        const locale = LOCALES.find(known => wanted.startsWith(known)) ?? 'en';
+        reply.type('text/html; charset=utf-8').header('vary', 'accept-language');
+        return renderPage(page, locale, await markdownOf(page, locale));
+      },
+    );
+  }
+}

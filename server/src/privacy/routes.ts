@@ -1,3 +1,32 @@
+import { EXPORT_FILE_NAME } from '@giveaway/core';
+import { userCreated } from '../accounts/sessions';
 import type { Api } from '../http/api';
+import { SESSION_COOKIE } from '../http/viewer';
+import { caseClosed } from '../moderation/verdicts';
+import { deleteAccount, purge, purgeAccount, rejoin } from './deletion';
+import { exportAccount } from './export';
+import { countHandovers } from './figures';
+import { sentryDsn } from './sentry';
 
-export function registerPrivacy(_api: Api): void {}
+export function registerPrivacy({ ctx, route }: Api): void {
+  const dsn = sentryDsn(ctx.env);
+  route('crashReporting', async () => ({ dsn }));
+  route('myFigures', ({ viewer }) => countHandovers(ctx, viewer.id));
+
+  route('exportMe', async ({ viewer, reply }) =>
+    reply
+      .type('application/zip')
+      .header('content-disposition', `attachment; filename="${EXPORT_FILE_NAME}"`)
+      .send(exportAccount(ctx, viewer.id)),
+  );
+
+  route('deleteMe', async ({ viewer, reply }) => {
+    await ctx.transact(tx => deleteAccount(ctx, tx, viewer.id));
+    reply.clearCookie(SESSION_COOKIE);
+    return { ok: true } as const;
+  });
+
+  ctx.events.on(userCreated, ({ userId, email }, tx) => rejoin(ctx, tx, userId, email));
+  ctx.events.on(caseClosed, ({ subjectId }, tx) => tx.enqueue(purge, { userId: subjectId }));
+  ctx.jobs.handle(purge, ({ userId }) => purgeAccount(ctx, userId));
+}

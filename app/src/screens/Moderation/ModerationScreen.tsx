@@ -1,7 +1,25 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../components';
+import { useState, type ReactElement } from 'react';
+import { Screen, Tabs } from '../../components';
 import { useT } from '../../libs/i18n';
+import { SuggestedPlaces } from '../Places/SuggestedPlaces';
+import { ActionLog } from './ActionLog';
+import { ReportQueue } from './ReportQueue';
+
+const lists = { reports: ReportQueue, places: SuggestedPlaces, log: ActionLog };
+const tabs = ['reports', 'places', 'log'] as const;
 
 export default function ModerationScreen(): ReactElement {
-  return <Screen title={useT()('common.tabs.Moderation')}>{null}</Screen>;
+  const t = useT();
+  const [tab, setTab] = useState<keyof typeof lists>('reports');
+  const List = lists[tab];
+  return (
+    <Screen title={t('common.tabs.Moderation')}>
+      <Tabs
+        tabs={tabs.map(key => ({ key, label: t(`moderation.tabs.${key}`) }))}
+        value={tab}
+        onChange={setTab}
+      />
+      <List />
+    </Screen>
+  );
 }

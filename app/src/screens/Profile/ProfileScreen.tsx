@@ -1,7 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Screen } from '../../components';
+import { Avatar, Button, Column, InlineError, MenuRow, Row, Screen, Text } from '../../components';
+import { formatNumber } from '../../libs/format';
 import { useT } from '../../libs/i18n';
+import { useApiQuery, useOnline } from '../../services/api';
+import { useMe } from '../../stores/session.store';
+
+function Figure({ label, value = '–' }: { label: string; value?: string | number }): ReactElement {
+  return (
+    <Column grow accessible>
+      <Text variant="title" center>
+        {value}
+      </Text>
+      <Text variant="secondary" center>
+        {label}
+      </Text>
+    </Column>
+  );
+}
 
 export default function ProfileScreen(): ReactElement {
-  return <Screen title={useT()('common.tabs.Profile')}>{null}</Screen>;
+  const t = useT();
+  const { navigate } = useNavigation();
+  const me = useMe();
+  const online = useOnline();
+  const figures = useApiQuery('myFigures');
+  // Asked for here as well, so that a new rating shows on returning to the tab.
+  useApiQuery('getMe');
+  const rating = me.ratingCount
+    ? `★ ${formatNumber(me.ratingAvg)}`
+    : t('settings.figures.noRating');
+
+  return (
+    <Screen title={t('common.tabs.Profile')} scroll>
+      <Column gap="md" style={{ alignItems: 'center' }}>
+        <Avatar name={me.displayName} photoKey={me.avatarKey} size={80} />
+        <Text variant="title" center>
+          {me.displayName}
+        </Text>
+        <Button
+          small
+          variant="outline"
+          label={t('settings.editProfile')}
+          onPress={() => navigate('EditProfile')}
+        />
+      </Column>
+      <Row>
+        <Figure label={t('settings.figures.given')} value={figures.data?.given} />
+        <Figure label={t('settings.figures.received')} value={figures.data?.received} />
+        <Figure label={t('settings.figures.rating')} value={rating} />
+      </Row>
+      {online && <InlineError error={figures.error} />}
+      <Column>
+        <MenuRow
+          icon="package-variant-closed"
+          label={t('settings.myPosts')}
+          onPress={() => navigate('MyPosts')}
+        />
+        <MenuRow
+          icon="bell-ring-outline"
+          label={t('settings.alerts')}
+          onPress={() => navigate('Alerts')}
+        />
+        <MenuRow icon="magnify" label={t('settings.matches')} onPress={() => navigate('Matches')} />
+        <MenuRow
+          icon="star-outline"
+          label={t('settings.ratings')}
+          value={me.ratingCount ? formatNumber(me.ratingCount) : undefined}
+          onPress={() => navigate('PublicProfile', { userId: me.id })}
+        />
+        <MenuRow
+          icon="shield-check-outline"
+          label={t('safety.tips')}
+          onPress={() => navigate('SafetyTips')}
+        />
+        <MenuRow
+          icon="cog-outline"
+          label={t('settings.title')}
+          onPress={() => navigate('Settings')}
+        />
+      </Column>
+    </Screen>
+  );
 }

@@ -1,18 +1,11 @@
-import {
-  newReportSchema,
-  REPORT_REASONS,
-  type ReportReason,
-  type ReportTarget,
-} from '@giveaway/core';
+import { newReportSchema, type ReportReason, type ReportTarget } from '@giveaway/core';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 import {
   Button,
-  ChoiceRow,
   Column,
   confirm,
   EmptyState,
-  Field,
   InlineError,
   SheetContent,
   TextField,
@@ -22,6 +15,7 @@ import { useT } from '../../libs/i18n';
 import { makeStyles, radius, readable } from '../../libs/theme';
 import { useApiMutation } from '../../services/api';
 import { newId } from '../../services/device.service';
+import { ReasonChoice } from './ReasonChoice';
 
 export interface ReportSheetProps {
   targetType: ReportTarget;
@@ -92,18 +86,12 @@ export default function ReportSheet({ onClosed, ...target }: ReportSheetProps): 
             </>
           }
         >
-          <Field label={t('safety.reason')} error={form.errorOf('reason')}>
-            <Column role="radiogroup" aria-label={t('safety.reason')}>
-              {REPORT_REASONS.map(reason => (
-                <ChoiceRow
-                  key={reason}
-                  label={t(`safety.reasons.${reason}`)}
-                  selected={form.values.reason === reason}
-                  onPress={() => form.set({ reason })}
-                />
-              ))}
-            </Column>
-          </Field>
+          <ReasonChoice
+            label={t('safety.reason')}
+            value={form.values.reason}
+            onChange={reason => form.set({ reason })}
+            error={form.errorOf('reason')}
+          />
           <TextField
             label={t('safety.details')}
             hint={t('safety.detailsHint')}

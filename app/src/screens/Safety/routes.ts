@@ -1,5 +1,11 @@
 import type { FeatureRoutes } from '../../navigation/define';
 
-export type SafetyParams = Record<never, never>;
+export type SafetyParams = {
+  SafetyTips: undefined;
+  BlockedUsers: undefined;
+};
 
-export const safetyRoutes: FeatureRoutes<SafetyParams> = {};
+export const safetyRoutes: FeatureRoutes<SafetyParams> = {
+  SafetyTips: { path: 'safety-tips', load: () => import('./SafetyTipsScreen') },
+  BlockedUsers: { path: 'settings/blocked', load: () => import('./BlockedUsersScreen') },
+};

@@ -2,6 +2,14 @@ import type { FeatureRoutes } from '../../navigation/define';
 
 export type SettingsParams = {
   Settings: undefined;
+  EditProfile: undefined;
+  EditHome: undefined;
+  DeleteAccount: undefined;
 };
 
-export const settingsRoutes: FeatureRoutes<SettingsParams> = {};
+export const settingsRoutes: FeatureRoutes<SettingsParams> = {
+  Settings: { path: 'settings', load: () => import('./SettingsScreen') },
+  EditProfile: { path: 'settings/profile', load: () => import('./EditProfileScreen') },
+  EditHome: { path: 'settings/home', load: () => import('./EditHomeScreen') },
+  DeleteAccount: { path: 'settings/delete', load: () => import('./DeleteAccountScreen') },
+};

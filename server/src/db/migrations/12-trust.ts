@@ -18,6 +18,7 @@ const INDEXES = [
   ['moderationActions', 'targetId'],
   ['moderationActions', 'subjectId'],
   ['formerAccounts', 'emailHash'],
+  ['formerAccounts', 'successorId'],
 ] as const;
 
 export async function createTrust(migrating: Migrating): Promise<void> {

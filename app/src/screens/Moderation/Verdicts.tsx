@@ -1,0 +1,71 @@
+import type { ModerationAction, QueuedReport } from '@giveaway/core';
+import { useState, type ReactElement } from 'react';
+import { Button, InlineError, Row, Sheet, toast } from '../../components';
+import { useT } from '../../libs/i18n';
+import { useApiMutation } from '../../services/api';
+import { nameOf } from '../Safety/blocking';
+import { ReasonChoice } from '../Safety/ReasonChoice';
+
+export function Verdicts({ report }: { report: QueuedReport }): ReactElement {
+  const t = useT();
+  const [asking, setAsking] = useState<'hide' | 'suspend'>();
+  const [reason, setReason] = useState(report.reason);
+  const params = { id: report.id };
+
+  function onSuccess({ kind }: ModerationAction): void {
+    setAsking(undefined);
+    toast(t('moderation.settled', { action: t(`moderation.kinds.${kind}`) }));
+  }
+
+  const dismiss = useApiMutation('dismissReport', { onSuccess });
+  const penalty = useApiMutation(asking === 'hide' ? 'hideReported' : 'suspendReported', {
+    onSuccess,
+  });
+
+  return (
+    <>
+      <Row style={{ flexWrap: 'wrap' }}>
+        {report.targetType === 'post' && (
+          <Button small label={t('moderation.hide')} onPress={() => setAsking('hide')} />
+        )}
+        <Button
+          small
+          variant="danger"
+          label={t('moderation.suspend')}
+          onPress={() => setAsking('suspend')}
+        />
+        <Button
+          small
+          variant="outline"
+          label={t('moderation.dismiss')}
+          busy={dismiss.isPending}
+          onPress={() => dismiss.mutate({ params })}
+        />
+      </Row>
+      <InlineError error={dismiss.error} />
+      {asking && (
+        <Sheet
+          visible
+          title={t(`moderation.${asking}`)}
+          onClose={() => setAsking(undefined)}
+          footer={
+            <>
+              <InlineError error={penalty.error} />
+              <Button
+                label={t(`moderation.${asking}`)}
+                busy={penalty.isPending}
+                onPress={() => penalty.mutate({ params, body: { reason } })}
+              />
+            </>
+          }
+        >
+          <ReasonChoice
+            label={t('moderation.reasonTitle', { name: nameOf(report.subject) })}
+            value={reason}
+            onChange={setReason}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

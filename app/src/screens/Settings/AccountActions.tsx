@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Button, Column, confirm, InlineError, Section, Text } from '../../components';
+import { useSignOut } from '../../libs/hooks/useSignOut';
+import { useT } from '../../libs/i18n';
+import { useMe } from '../../stores/session.store';
+import { ExportButton } from './ExportButton';
+
+export function AccountActions(): ReactElement {
+  const t = useT();
+  const { navigate } = useNavigation();
+  const { email } = useMe();
+  const here = useSignOut();
+  const everywhere = useSignOut('signOutEverywhere');
+
+  async function signOutEverywhere(): Promise<void> {
+    const agreed = await confirm({
+      title: t('settings.signOutEverywhere'),
+      message: t('settings.signOutEverywhereHint'),
+      confirmLabel: t('common.signOut.label'),
+    });
+    if (agreed) everywhere.mutate();
+  }
+
+  return (
+    <Section title={t('settings.yourData')}>
+      <Column gap="md">
+        <Text variant="secondary">{t('settings.signedInAs', { email })}</Text>
+        <ExportButton />
+        <Button
+          variant="outline"
+          label={t('common.signOut.label')}
+          busy={here.isPending}
+          onPress={here.mutate}
+        />
+        <Button
+          variant="outline"
+          label={t('settings.signOutEverywhere')}
+          busy={everywhere.isPending}
+          onPress={signOutEverywhere}
+        />
+        <InlineError error={here.error ?? everywhere.error} />
+        <Button
+          variant="danger"
+          label={t('settings.deletion.title')}
+          onPress={() => navigate('DeleteAccount')}
+        />
+      </Column>
+    </Section>
+  );
+}

@@ -1,0 +1,94 @@
+import type { Locale, ReportReason } from '@giveaway/core';
+import { sessionsEnded } from '../accounts/sessions';
+import type { Context } from '../platform/context';
+import { signal } from '../platform/signal';
+import type { Tx } from '../platform/transaction';
+import { currentAccountOf } from '../safety/former-accounts';
+
+/** Job. Without a reason, it says that the suspension was lifted. */
+export const suspensionMail = signal<{ userId: string; reason?: ReportReason }>(
+  'moderation.suspensionMail',
+);
+
+const MAILS = {
+  en: {
+    suspended: 'Your Giveaway account is suspended',
+    restored: 'Your Giveaway account works again',
+    reason: 'A moderator has suspended your account. Reason:',
+    appeal: 'If you disagree, or want your data exported or deleted, write to the operator:',
+    welcome: 'A moderator has lifted your suspension. You can sign in again:',
+    reasons: {
+      spam: 'spam',
+      prohibited: 'prohibited item',
+      harassment: 'harassment',
+      unsafe: 'unsafe behaviour',
+      other: 'a breach of the community rules',
+    },
+  },
+  de: {
+    suspended: 'Dein Giveaway-Konto ist gesperrt',
+    restored: 'Dein Giveaway-Konto ist wieder frei',
+    reason: 'Die Moderation hat dein Konto gesperrt. Grund:',
+    appeal:
+      'Wenn du widersprechen oder deine Daten exportieren oder löschen lassen möchtest, schreib uns:',
+    welcome: 'Die Moderation hat deine Sperre aufgehoben. Du kannst dich wieder anmelden:',
+    reasons: {
+      spam: 'Spam',
+      prohibited: 'verbotener Gegenstand',
+      harassment: 'Belästigung',
+      unsafe: 'gefährliches Verhalten',
+      other: 'ein Verstoß gegen die Regeln',
+    },
+  },
+} satisfies Record<Locale, unknown>;
+
+/** A suspended person cannot open the inbox, so this mail goes out whatever their switches say. */
+export async function mailSuspension(
+  ctx: Context,
+  userId: string,
+  reason?: ReportReason,
+): Promise<void> {
+  const { email, locale, status } = await ctx.db
+    .selectFrom('users')
+    .select(['email', 'locale', 'status'])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  if (!email || status !== (reason ? 'suspended' : 'active')) return;
+  const words = MAILS[locale];
+  await ctx.mailer.send({
+    to: email,
+    subject: reason ? words.suspended : words.restored,
+    text: reason
+      ? `${words.reason} ${words.reasons[reason]}.\n\n${words.appeal}\n${ctx.publicUrl}/imprint?lang=${locale}`
+      : `${words.welcome}\n${ctx.publicUrl}`,
+  });
+}
+
+/** Sets an account's status by the suspensions that stand against it or its former accounts. */
+export async function applySuspensions(tx: Tx, subjectId: string): Promise<void> {
+  const userId = await currentAccountOf(tx, subjectId);
+  const formerIds = tx.db
+    .selectFrom('formerAccounts')
+    .select('userId')
+    .where('successorId', '=', userId);
+  const standing = await tx.db
+    .selectFrom('moderationActions')
+    .select('reason')
+    .where(action =>
+      action.or([action('subjectId', '=', userId), action('subjectId', 'in', formerIds)]),
+    )
+    .where('kind', '=', 'suspend')
+    .where('undoneAt', 'is', null)
+    .executeTakeFirst();
+  const changed = await tx.db
+    .updateTable('users')
+    .set({ status: standing ? 'suspended' : 'active' })
+    .where('id', '=', userId)
+    .where('status', '=', standing ? 'active' : 'suspended')
+    .returning('id')
+    .executeTakeFirst();
+  if (!changed) return;
+  // The sessions stay stored, so that the app is told "suspended" and not merely "signed out".
+  if (standing) await tx.broadcast(sessionsEnded, { userId });
+  await tx.enqueue(suspensionMail, { userId, reason: standing && (standing.reason ?? 'other') });
+}

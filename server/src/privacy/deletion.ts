@@ -1,0 +1,77 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { HOUR_MS } from '@giveaway/core';
+import { sql } from 'kysely';
+import { endSessions, loadUser } from '../accounts/sessions';
+import { scrubErasedRows } from '../db/scrub';
+import { SNAPSHOT_LIFE_MS } from '../moderation/snapshots';
+import { applySuspensions } from '../moderation/suspension';
+import { removePhoto } from '../photos/storage';
+import type { Context } from '../platform/context';
+import { signal } from '../platform/signal';
+import type { Tx } from '../platform/transaction';
+import { accountDeleted } from '../safety/events';
+import { rememberFormerAccount, succeedFormerAccounts } from '../safety/former-accounts';
+import { belongsTo, type Erase, type Holding } from './holding';
+import { HOLDINGS } from './holdings';
+
+/** Job. It does nothing to an account that is not deleted. */
+export const purge = signal<{ userId: string }>('account.purge');
+
+/** At once; again for requests that were still under way; and when open cases run out of time. */
+const PURGE_DELAYS_MS = [0, HOUR_MS, SNAPSHOT_LIFE_MS];
+
+const hashOf = (ctx: Context, email: string): string => ctx.keyedHash('former-account', email);
+
+/** Hides the account and frees its address at once, and leaves the rest to the purge. */
+export async function deleteAccount(ctx: Context, tx: Tx, userId: string): Promise<void> {
+  const { email, status } = await loadUser(tx, userId);
+  if (status === 'deleted') return;
+  await tx.db
+    .updateTable('users')
+    .set({ status: 'deleted', email: null })
+    .where('id', '=', userId)
+    .execute();
+  await rememberFormerAccount(tx, userId, hashOf(ctx, email ?? userId));
+  await endSessions(tx, userId);
+  await tx.emit(accountDeleted, { userId });
+  for (const delay of PURGE_DELAYS_MS) await tx.enqueue(purge, { userId }, tx.now() + delay);
+}
+
+export async function rejoin(ctx: Context, tx: Tx, userId: string, email: string): Promise<void> {
+  await succeedFormerAccounts(tx, userId, hashOf(ctx, email));
+  await applySuspensions(tx, userId);
+}
+
+function eraserOf(holding: Holding): Erase[] {
+  if (holding.erase !== 'delete') return 'kept' in holding.erase ? [] : [holding.erase];
+  return [
+    async ({ db }, userId) => {
+      await sql`delete from ${sql.table(holding.table)} where ${belongsTo(holding, userId)}`.execute(
+        db,
+      );
+    },
+  ];
+}
+
+async function erasePhotos(ctx: Context, userId: string): Promise<void> {
+  const photos = await ctx.db
+    .selectFrom('photos')
+    .select('key')
+    .where('uploaderId', '=', userId)
+    .where('key', 'not in', ctx.db.selectFrom('reportPhotos').select('key'))
+    .execute();
+  for (const { key } of photos) await removePhoto(ctx, key);
+}
+
+/** Every step finds its own remaining work, so a purge that was killed simply runs again. */
+export async function purgeAccount(ctx: Context, userId: string): Promise<void> {
+  const { status } = await ctx.transact(tx => loadUser(tx, userId));
+  if (status !== 'deleted') return;
+  for (const erase of new Set(HOLDINGS.flatMap(eraserOf))) {
+    // SQLite answers without ever yielding, which would keep all requests waiting.
+    do await nextTurn();
+    while ((await ctx.transact(tx => erase(tx, userId))) === 'more');
+  }
+  await erasePhotos(ctx, userId);
+  await scrubErasedRows(ctx.database);
+}

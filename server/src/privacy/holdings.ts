@@ -1,0 +1,121 @@
+import { sql } from 'kysely';
+import { purgeAlerts } from '../alerts/write';
+import { eraseChatsOf } from '../chat/messages';
+import { isCarriedOver } from '../safety/former-accounts';
+import {
+  eraseMatchesOfPosts,
+  erasePlaces,
+  erasePosts,
+  eraseProfile,
+  eraseRatings,
+  eraseReports,
+} from './erasers';
+import { blank, holding, type Holding } from './holding';
+
+const idsOnly = { kept: 'the other side’s record, which holds only ids and dates' };
+const bookkeeping = { never: 'bookkeeping that says nothing beyond the other files' };
+
+/** Every table that holds a user id. The purge erases them in this order. */
+// prettier-ignore
+export const HOLDINGS: Holding[] = [
+  holding({
+    table: 'users', by: ['id'], erase: eraseProfile,
+    exported: ['id', 'email', 'displayName', 'avatarKey', 'homeLat', 'homeLng', 'radiusKm', 'role',
+      'status', 'locale', 'notifyChat', 'notifyAlerts', 'notifyGroups', 'notifyEmail', 'safetyAckAt',
+      'createdAt'],
+  }),
+  holding({ table: 'pushTokens', by: ['userId'], erase: 'delete', exported: ['platform', 'createdAt'] }),
+  holding({ table: 'sessions', by: ['userId'], erase: 'delete', exported: ['createdAt'] }),
+  holding({
+    table: 'identities', by: ['userId'], erase: 'delete',
+    exported: ['provider', 'subject', 'createdAt'],
+  }),
+  holding({
+    table: 'alerts', by: ['userId'], erase: purgeAlerts,
+    exported: ['id', 'postId', 'keywords', 'exclude', 'similar', 'category', 'types', 'radiusKm',
+      'centerLat', 'centerLng', 'enabled', 'lastNotifiedAt', 'createdAt'],
+  }),
+  holding({
+    table: 'posts', by: ['ownerId'], mentions: ['reservedForId'], erase: erasePosts, paged: true,
+    exported: ['id', 'type', 'title', 'description', 'category', 'photoKeys', 'exactLat', 'exactLng',
+      'approxLat', 'approxLng', 'wantsInExchange', 'maxLendDays', 'groupId', 'status', 'reservedForId',
+      'pickupAt', 'createdAt', 'expiresAt'],
+  }),
+  // Their own matches went with their alerts.
+  holding({
+    table: 'matches', by: ['userId'], erase: eraseMatchesOfPosts, paged: true,
+    exported: ['notifiedAt', 'dismissed', 'createdAt'],
+  }),
+  holding({
+    table: 'matchReasons', by: ['userId'], erase: eraseMatchesOfPosts,
+    exported: { never: 'it quotes other people’s posts, which may since have been hidden' },
+  }),
+  holding({
+    table: 'photos', by: ['uploaderId'], mentions: ['usedById'],
+    exported: ['key', 'usedIn', 'createdAt'],
+    erase: { kept: 'each row goes after its files, in the last step of the purge' },
+  }),
+  holding({
+    table: 'conversations', by: ['ownerId', 'visitorId'], erase: eraseChatsOf, paged: true,
+    exported: ['id', 'postId', 'postTitle', 'ownerId', 'visitorId', 'createdAt'],
+  }),
+  // What others wrote, such as their address, is theirs.
+  holding({
+    table: 'messages', by: ['senderId'], mentions: ['recipientId'], erase: eraseChatsOf, paged: true,
+    exported: ['id', 'conversationId', 'kind', 'text', 'photoKey', 'lat', 'lng', 'createdAt'],
+  }),
+  holding({ table: 'chatSeats', by: ['userId'], erase: 'delete', exported: bookkeeping }),
+  holding({
+    table: 'handovers', by: ['userId'], mentions: ['partnerId'], erase: 'delete',
+    exported: ['postId', 'partnerId', 'createdAt'],
+  }),
+  holding({ table: 'noShows', by: ['userId'], erase: 'delete', exported: ['postId', 'createdAt'] }),
+  holding({
+    table: 'ratings', by: ['raterId', 'rateeId'], erase: eraseRatings,
+    exported: ['id', 'postId', 'raterId', 'rateeId', 'stars', 'comment', 'createdAt'],
+  }),
+  holding({
+    table: 'swapProposals', by: ['proposerId'], mentions: ['ownerId'],
+    erase: blank('swapProposals', 'proposerId', { offeredText: null }),
+    exported: ['id', 'postId', 'offeredPostId', 'offeredText', 'status', 'createdAt'],
+  }),
+  holding({
+    table: 'loans', by: ['ownerId', 'borrowerId'], erase: idsOnly,
+    exported: ['id', 'postId', 'ownerId', 'borrowerId', 'startDate', 'endDate', 'status', 'createdAt'],
+  }),
+  holding({
+    table: 'memberships', by: ['userId'], erase: 'delete',
+    exported: ['groupId', 'status', 'isAdmin', 'message', 'createdAt'],
+  }),
+  holding({
+    table: 'places', by: ['suggestedBy'], erase: erasePlaces,
+    exported: ['id', 'kind', 'name', 'lat', 'lng', 'addressText', 'hours', 'startsAt', 'endsAt',
+      'status', 'createdAt'],
+  }),
+  holding({
+    table: 'notifications', by: ['userId'], mentions: ['actorId'], erase: 'delete', paged: true,
+    exported: ['kind', 'postId', 'conversationId', 'groupId', 'detail', 'createdAt', 'seenAt'],
+  }),
+  holding({ table: 'notificationMails', by: ['userId'], erase: 'delete', exported: ['sentAt'] }),
+  // Blocks on them stay, and meet them again if they rejoin.
+  holding({
+    table: 'blocks', by: ['blockerId'], mentions: ['blockedId'], erase: 'delete',
+    exported: ['blockedId', 'createdAt'], except: isCarriedOver,
+  }),
+  // Reports about them would name the reporter.
+  holding({
+    table: 'reports', by: ['reporterId'], mentions: ['subjectId'], erase: eraseReports,
+    exported: ['id', 'targetType', 'targetId', 'reason', 'text', 'status', 'createdAt'],
+  }),
+  holding({
+    table: 'moderationActions', by: ['subjectId'], mentions: ['actorId', 'undoneById'],
+    // Which message was reported would give the reporter away.
+    exported: ['kind', 'reason', 'createdAt', 'undoneAt'],
+    except: sql`kind = 'dismiss'`,
+    erase: { kept: 'a suspension outlasts the account, and the log holds only ids and codes' },
+  }),
+  holding({
+    table: 'formerAccounts', by: ['userId', 'successorId'], exported: ['deletedAt'],
+    erase: { kept: 'the keyed hash that keeps suspensions and blocks in force' },
+  }),
+];
