@@ -1,12 +1,13 @@
 import { join } from 'node:path';
 import { defineConfig } from 'vite';
 import { iconPaths } from './build/icon-paths.mjs';
+import { offline } from './build/offline.mjs';
 import { worklets } from './build/worklets.mjs';
 
 const extensions = ['.tsx', '.ts', '.mjs', '.js'];
 
 export default defineConfig({
-  plugins: [iconPaths(join(import.meta.dirname, 'src')), worklets()],
+  plugins: [iconPaths(join(import.meta.dirname, 'src')), worklets(), offline()],
   define: { __DEV__: 'false', global: 'globalThis' },
   resolve: {
     extensions: [...extensions.map(extension => `.web${extension}`), ...extensions, '.json'],

@@ -18,8 +18,6 @@ export interface Draft {
   problem?: ErrorCode;
   /** It was sent and no answer came, so it may be published already and must not change. */
   unconfirmed?: boolean;
-  /** The Wanted post whose owner is offered this one once it is published. */
-  offerTo?: string;
   inClearOut?: boolean;
 }
 

@@ -4,15 +4,17 @@ jest.mock('@dr.pogodin/react-native-fs', () => {
   const { tmpdir } = require('node:os');
   const root = mkdtempSync(`${tmpdir()}/giveaway-phone-`);
   global.removePhoneStorage = () => rmSync(root, { recursive: true, force: true });
+  const pathOf = uri => uri.replace('file://', '');
   return {
     CachesDirectoryPath: `${root}/caches`,
     DocumentDirectoryPath: `${root}/documents`,
-    exists: async path => existsSync(path),
+    exists: async path => existsSync(pathOf(path)),
     mkdir: async path => void (await fs.mkdir(path, { recursive: true })),
     readFile: (path, encoding = 'utf8') => fs.readFile(path, encoding),
     writeFile: (path, content, encoding = 'utf8') => fs.writeFile(path, content, encoding),
-    copyFile: (from, to) => fs.copyFile(from, to),
-    unlink: path => fs.rm(path, { recursive: true }),
+    copyFile: (from, to) => fs.copyFile(pathOf(from), to),
+    stat: path => fs.stat(path),
+    unlink: path => fs.rm(pathOf(path), { recursive: true }),
   };
 });
 

@@ -3,29 +3,6 @@ const { runInThisContext } = require('node:vm');
 
 require('expo-image').Image.prefetch = jest.fn(async () => true);
 
-// The phone's files are real ones, in a folder of this test file's own.
-jest.mock('@dr.pogodin/react-native-fs', () => {
-  const fs = require('node:fs');
-  const pathOf = uri => uri.replace('file://', '');
-  const root = `${require('node:os').tmpdir()}/giveaway-phone-${require('node:crypto').randomUUID()}`;
-  return {
-    DocumentDirectoryPath: `${root}/documents`,
-    CachesDirectoryPath: `${root}/caches`,
-    TemporaryDirectoryPath: `${root}/caches`,
-    exists: async path => fs.existsSync(pathOf(path)),
-    mkdir: async path => void fs.mkdirSync(path, { recursive: true }),
-    copyFile: jest.fn(async (from, to) => fs.copyFileSync(pathOf(from), to)),
-    stat: async path => fs.statSync(path),
-    unlink: async path => fs.rmSync(pathOf(path), { recursive: true }),
-  };
-});
-
-afterAll(() => {
-  const { DocumentDirectoryPath } = require('@dr.pogodin/react-native-fs');
-  const root = require('node:path').dirname(DocumentDirectoryPath);
-  require('node:fs').rmSync(root, { recursive: true, force: true });
-});
-
 async function mockCacheFile(bytes) {
   const fs = require('node:fs/promises');
   const { CachesDirectoryPath } = require('@dr.pogodin/react-native-fs');

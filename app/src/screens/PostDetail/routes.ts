@@ -4,4 +4,6 @@ export type PostDetailParams = {
   PostDetail: { postId: string };
 };
 
-export const postDetailRoutes: FeatureRoutes<PostDetailParams> = {};
+export const postDetailRoutes: FeatureRoutes<PostDetailParams> = {
+  PostDetail: { path: 'posts/:postId', load: () => import('./PostDetailScreen') },
+};

@@ -2,9 +2,13 @@ import type { PostType } from '@giveaway/core';
 import type { FeatureRoutes } from '../../navigation/define';
 
 export type PostingParams = {
-  CreatePost: { type?: PostType; groupId?: string; title?: string } | undefined;
+  CreatePost: { type?: PostType; groupId?: string; title?: string; draftId?: string } | undefined;
   EditPost: { postId: string };
-  ClearOut: undefined;
+  ClearOut: { groupId?: string } | undefined;
 };
 
-export const postingRoutes: FeatureRoutes<PostingParams> = {};
+export const postingRoutes: FeatureRoutes<PostingParams> = {
+  CreatePost: { path: 'new', load: () => import('./CreatePostScreen') },
+  EditPost: { path: 'posts/:postId/edit', load: () => import('./EditPostScreen') },
+  ClearOut: { path: 'clear-out', load: () => import('./ClearOutScreen') },
+};

@@ -1,6 +1,10 @@
 import type { SourceFault } from './sources.service';
 
-function chooseFiles(attributes: Partial<HTMLInputElement>): Promise<string[]> {
+function chooseFiles(attributes: {
+  accept: string;
+  capture?: string;
+  multiple?: boolean;
+}): Promise<string[]> {
   const input = Object.assign(document.createElement('input'), attributes);
   input.type = 'file';
   input.hidden = true;

@@ -1,1 +1,46 @@
-export function useOutbox(): void {}
+import { LIMITS, type PostShelf } from '@giveaway/core';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { isOutgoing, useDrafts, wipeDrafts } from '../../stores/drafts.store';
+import { useApiList, useOnline } from '../api';
+import { keepAppOffline } from '../offline.service';
+import { sendQueue } from '../outbox';
+import { keepPhotosOffline } from '../photo-cache.service';
+import { registerAccountData } from '../session.service';
+
+const RETRY_INTERVAL_MS = 20_000;
+
+registerAccountData({ unsent: () => useDrafts.getState().drafts.length, wipe: wipeDrafts });
+
+/** Keeps a tab of My posts loaded, so that it opens offline without a visit before. Counts its posts. */
+function useSavedShelf(shelf: PostShelf): number {
+  const { items } = useApiList('myPosts', { query: { shelf } });
+  useEffect(() => keepPhotosOffline(items.flatMap(post => post.photoKeys[0] ?? [])), [items]);
+  return items.length;
+}
+
+/** Sends queued posts at start, on reconnect, on return to the app and when a slot comes free. */
+export function useOutbox(): void {
+  const online = useOnline();
+  const waiting = useDrafts(({ drafts }) => drafts.some(isOutgoing));
+  const hasFreeSlot = useSavedShelf('active') < LIMITS.activePosts;
+  useSavedShelf('reserved');
+  useSavedShelf('done');
+  useSavedShelf('expired');
+
+  useEffect(keepAppOffline, []);
+  useEffect(sendQueue, [online, hasFreeSlot]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', state => {
+      if (state === 'active') sendQueue();
+    });
+    return () => subscription.remove();
+  }, []);
+
+  useEffect(() => {
+    if (!waiting || !online) return;
+    const timer = setInterval(sendQueue, RETRY_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [waiting, online]);
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { IconButton, Screen, Tabs } from '../../components';
+import { useT } from '../../libs/i18n';
+import type { ScreenProps } from '../../navigation/types';
+import { useDrafts } from '../../stores/drafts.store';
+import { DraftList } from './DraftList';
+import { MY_POSTS_TABS } from './routes';
+import { Shelf } from './Shelf';
+
+export default function MyPostsScreen({ route, navigation }: ScreenProps<'MyPosts'>): ReactElement {
+  const t = useT();
+  const tab = MY_POSTS_TABS.find(name => name === route.params?.tab) ?? 'active';
+  const drafts = useDrafts(store => store.drafts.length);
+  return (
+    <Screen
+      title={t('myPosts.title')}
+      actions={
+        <IconButton
+          icon="plus"
+          label={t('posting.title')}
+          onPress={() => navigation.navigate('CreatePost')}
+        />
+      }
+    >
+      <Tabs
+        tabs={MY_POSTS_TABS.map(key => ({
+          key,
+          label: t(`myPosts.tabs.${key}`),
+          badge: key === 'drafts' ? drafts : 0,
+        }))}
+        value={tab}
+        onChange={chosen => navigation.setParams({ tab: chosen })}
+      />
+      {tab === 'drafts' ? <DraftList /> : <Shelf key={tab} shelf={tab} />}
+    </Screen>
+  );
+}

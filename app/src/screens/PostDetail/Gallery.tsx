@@ -1,0 +1,78 @@
+import type { Post } from '@giveaway/core';
+import { lazy, Suspense, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { IconButton, Photo, Row } from '../../components';
+import { useT } from '../../libs/i18n';
+import { makeStyles, radius, space } from '../../libs/theme';
+
+const Slides = lazy(() => import('./Slides'));
+
+interface GalleryProps {
+  post: Post;
+  width: number;
+  height: number;
+  fit: 'cover' | 'contain';
+  index: number;
+  onIndex: (index: number) => void;
+}
+
+/** A post's photos, to swipe or step through, with a dot for each. */
+export function Gallery({ post, fit, ...frame }: GalleryProps): ReactElement {
+  const { width, height, index, onIndex } = frame;
+  const { photoKeys } = post;
+  const t = useT();
+  const styles = useStyles();
+  const total = photoKeys.length;
+
+  const photo = (position: number): ReactElement => (
+    <Photo
+      photoKey={photoKeys[position]}
+      thumbhash={position === 0 && fit === 'cover' ? post.thumbhash : null}
+      fit={fit}
+      label={t('post.photoOf', { number: position + 1, total })}
+      style={{ width, height }}
+    />
+  );
+
+  const step = (by: 1 | -1): ReactElement => (
+    <IconButton
+      icon={by > 0 ? 'chevron-right' : 'chevron-left'}
+      fill="scrim"
+      color="onScrim"
+      label={t(by > 0 ? 'post.nextPhoto' : 'post.previousPhoto')}
+      onPress={() => onIndex(index + by)}
+      style={[styles.step, by > 0 ? { right: space.sm } : { left: space.sm }]}
+    />
+  );
+
+  if (total === 1) return photo(0);
+  return (
+    <View>
+      <Suspense fallback={photo(index)}>
+        <Slides key={photoKeys.join()} {...frame} photoKeys={photoKeys} renderPhoto={photo} />
+      </Suspense>
+      {index > 0 && step(-1)}
+      {index < total - 1 && step(1)}
+      <Row aria-hidden gap="xs" style={styles.dots}>
+        {photoKeys.map((key, position) => (
+          <View key={key} style={[styles.dot, position === index && styles.current]} />
+        ))}
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  step: { position: 'absolute', top: '50%', marginTop: -22 },
+  dots: {
+    position: 'absolute',
+    alignSelf: 'center',
+    bottom: radius.sheet + space.md,
+    padding: 6,
+    borderRadius: radius.pill,
+    backgroundColor: colors.scrim,
+    pointerEvents: 'none',
+  },
+  dot: { width: 6, height: 6, borderRadius: 3, opacity: 0.5, backgroundColor: colors.onScrim },
+  current: { width: 16, opacity: 1 },
+}));

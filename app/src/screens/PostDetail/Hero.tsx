@@ -1,0 +1,61 @@
+import type { Post } from '@giveaway/core';
+import { useState, type ReactElement } from 'react';
+import { Modal, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton, PostThumb } from '../../components';
+import { useT } from '../../libs/i18n';
+import { makeStyles, radius, size, space } from '../../libs/theme';
+import { Gallery } from './Gallery';
+
+/** The photos that fill the top of a post. They are cropped there, so each also opens whole. */
+export function Hero({ post, height }: { post: Post; height: number }): ReactElement {
+  const t = useT();
+  const styles = useStyles();
+  const screen = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const [chosen, setChosen] = useState(0);
+  const [enlarged, setEnlarged] = useState(false);
+  if (post.photoKeys.length === 0) {
+    return <PostThumb post={post} size={height} style={styles.tile} />;
+  }
+
+  const index = Math.min(chosen, post.photoKeys.length - 1);
+  const photos = { post, index, onIndex: setChosen };
+  const width = Math.min(screen.width - insets.left - insets.right, size.readable);
+  const overPhoto = { fill: 'scrim', color: 'onScrim' } as const;
+  const close = (): void => setEnlarged(false);
+  return (
+    <View style={styles.hero}>
+      <Gallery {...photos} fit="cover" width={width} height={height} />
+      <IconButton
+        {...overPhoto}
+        icon="arrow-expand"
+        label={t('post.enlarge')}
+        onPress={() => setEnlarged(true)}
+        style={styles.enlarge}
+      />
+      {enlarged && (
+        <Modal statusBarTranslucent aria-label={post.title} onRequestClose={close}>
+          <View style={styles.stage}>
+            <Gallery {...photos} fit="contain" width={screen.width} height={screen.height} />
+            <IconButton
+              {...overPhoto}
+              icon="close"
+              label={t('common.close')}
+              onPress={close}
+              style={[styles.close, { top: insets.top + space.sm }]}
+            />
+          </View>
+        </Modal>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  hero: { backgroundColor: colors.card },
+  tile: { width: '100%', borderRadius: 0 },
+  enlarge: { position: 'absolute', right: space.sm, bottom: radius.sheet + space.sm },
+  stage: { flex: 1, backgroundColor: colors.onAccentFill },
+  close: { position: 'absolute', right: space.sm },
+}));

@@ -1,0 +1,108 @@
+import type { Post } from '@giveaway/core';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Banner, Column, QueryView, Screen, Section, Text } from '../../components';
+import { AreaMap } from '../../components/map';
+import { useT } from '../../libs/i18n';
+import { makeStyles, radius, readable, size, space } from '../../libs/theme';
+import type { ScreenProps } from '../../navigation/types';
+import { useOnline } from '../../services/api';
+import { useMe } from '../../stores/session.store';
+import { GroupPostTools } from '../Groups/GroupPostTools';
+import { HandoverActions } from '../Handover/HandoverActions';
+import { HandoverProgress } from '../Handover/HandoverProgress';
+import { LoanSection } from '../Loans/LoanSection';
+import { SafetyMenuItems } from '../Safety/SafetyMenuItems';
+import { SwapSection } from '../Swaps/SwapSection';
+import { WantedActions } from '../Wanted/WantedActions';
+import { Hero } from './Hero';
+import { OwnerRow } from './OwnerRow';
+import { OwnerTools } from './OwnerTools';
+import { PostSummary } from './PostSummary';
+import { RenewButton } from './RenewButton';
+import { StatusNotice } from './StatusNotice';
+import { TopBar } from './TopBar';
+import { usePost } from './usePost';
+
+const PHOTO_SHARE_OF_SCREEN = 0.4;
+const HEIGHT_WITHOUT_PHOTO = 180;
+
+function MainAction({ post, mine }: { post: Post; mine: boolean }): ReactElement {
+  if (mine && post.expired) return <RenewButton post={post} />;
+  return post.type === 'wanted' ? <WantedActions post={post} /> : <HandoverActions post={post} />;
+}
+
+function PostDetail({ post }: { post: Post }): ReactElement {
+  const t = useT();
+  const styles = useStyles();
+  const mine = useMe().id === post.ownerId;
+  const online = useOnline();
+  const { top } = useSafeAreaInsets();
+  const photoHeight = useWindowDimensions().height * PHOTO_SHARE_OF_SCREEN + radius.sheet;
+  const heroHeight = post.photoKeys.length > 0 ? Math.round(photoHeight) : HEIGHT_WITHOUT_PHOTO;
+  const [pastHero, setPastHero] = useState(false);
+
+  return (
+    <Screen footer={post.status !== 'hidden' && <MainAction post={post} mine={mine} />}>
+      <View style={{ height: top }} />
+      <TopBar post={post} mine={mine} solid={pastHero} />
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={readable}
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) =>
+          setPastHero(nativeEvent.contentOffset.y > heroHeight - radius.sheet - size.header)
+        }
+      >
+        <Hero post={post} height={heroHeight} />
+        <Column gap="xl" style={styles.sheet}>
+          {!online && <Banner icon="wifi-off" text={t('common.offlineBanner')} />}
+          <PostSummary post={post} />
+          <StatusNotice post={post} mine={mine} />
+          <SwapSection post={post} />
+          <LoanSection post={post} />
+          <HandoverProgress post={post} />
+          <View style={styles.ruled}>
+            <OwnerRow owner={post.owner} mine={mine} />
+          </View>
+          <Section title={t('post.area')}>
+            <AreaMap point={{ lat: post.approxLat, lng: post.approxLng }} />
+            <Text variant="secondary">{t(mine ? 'post.areaHintMine' : 'post.areaHint')}</Text>
+          </Section>
+          <View>
+            <GroupPostTools post={post} />
+            {mine ? <OwnerTools post={post} /> : <SafetyMenuItems post={post} />}
+          </View>
+        </Column>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+export default function PostDetailScreen({ route }: ScreenProps<'PostDetail'>): ReactElement {
+  const t = useT();
+  const query = usePost(route.params.postId);
+  if (query.data) return <PostDetail key={query.data.id} post={query.data} />;
+  return (
+    <Screen title={t('post.title')}>
+      <QueryView query={query}>{() => null}</QueryView>
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  sheet: {
+    marginTop: -radius.sheet,
+    padding: space.xl,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.page,
+  },
+  ruled: {
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+  },
+}));

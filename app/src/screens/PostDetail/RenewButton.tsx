@@ -1,0 +1,26 @@
+import { LIMITS, type Post } from '@giveaway/core';
+import type { ReactElement } from 'react';
+import { Button, InlineError, toast, type ButtonProps } from '../../components';
+import { useT } from '../../libs/i18n';
+import { useApiMutation } from '../../services/api';
+
+type RenewButtonProps = { post: Post } & Pick<ButtonProps, 'small' | 'variant'>;
+
+export function RenewButton({ post, ...look }: RenewButtonProps): ReactElement {
+  const t = useT();
+  const renew = useApiMutation('renewPost', {
+    onSuccess: () => toast(t('post.renewed', { days: LIMITS.postLifeDays })),
+  });
+  return (
+    <>
+      <InlineError error={renew.error} />
+      <Button
+        {...look}
+        icon="autorenew"
+        label={t('post.renew')}
+        busy={renew.isPending}
+        onPress={() => renew.mutate({ params: { id: post.id } })}
+      />
+    </>
+  );
+}

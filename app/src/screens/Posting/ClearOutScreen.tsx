@@ -1,0 +1,96 @@
+import { LIMITS } from '@giveaway/core';
+import { useRef, useState, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
+import { Banner, Button, InlineError, Screen, StepHeading } from '../../components';
+import { PhotoInput, PhotoSheet } from '../../components/photos';
+import { useT } from '../../libs/i18n';
+import type { ScreenProps } from '../../navigation/types';
+import { useApiList } from '../../services/api';
+import { ClearOutRow } from './ClearOutRow';
+import { AudienceRow, PlaceRow, WithDraft } from './form';
+import { useUploading } from './form/useUploading';
+import { useClearOut } from './useClearOut';
+
+function ClearOut({ route, navigation }: ScreenProps<'ClearOut'>): ReactElement {
+  const t = useT();
+  const clearOut = useClearOut(route.params?.groupId, () => navigation.goBack());
+  const { items, shared, publishAll } = clearOut;
+  const [adding, setAdding] = useState(false);
+  const titles = useRef<(TextInput | null)[]>([]);
+  const active = useApiList('myPosts', { query: { shelf: 'active' } }).items.length;
+  const limit = LIMITS.clearOutPhotos - items.length;
+  const overflow = active + items.length - LIMITS.activePosts;
+  useUploading(items.flatMap(item => item.post.photoKeys));
+
+  if (items.length === 0) {
+    return (
+      <Screen scroll title={t('posting.clearOut.title')} offlineText={t('posting.offline')}>
+        <StepHeading
+          title={t('posting.clearOut.heading')}
+          intro={t('posting.clearOut.intro', { limit })}
+        />
+        <PhotoInput limit={limit} onPhotos={clearOut.add} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      scroll
+      title={t('posting.clearOut.title')}
+      offlineText={t('posting.offline')}
+      footer={
+        <>
+          <InlineError error={publishAll.error} />
+          <Button
+            label={t('posting.clearOut.publish', { count: items.length })}
+            busy={publishAll.isPending}
+            onPress={publishAll.mutate}
+          />
+        </>
+      }
+    >
+      {overflow > 0 && (
+        <Banner
+          icon="timer-sand"
+          text={t('posting.clearOut.overflow', { count: overflow, limit: LIMITS.activePosts })}
+        />
+      )}
+      {items.map((item, index) => (
+        <ClearOutRow
+          key={item.id}
+          ref={input => void (titles.current[index] = input)}
+          item={item}
+          number={index + 1}
+          error={clearOut.errorOf(item)}
+          onChange={changes => clearOut.change(item, changes)}
+          onRemove={() => clearOut.remove(item)}
+          onNext={items[index + 1] && (() => titles.current[index + 1]?.focus())}
+        />
+      ))}
+      {limit > 0 && (
+        <Button
+          variant="outline"
+          icon="camera-plus-outline"
+          label={t('posting.clearOut.more')}
+          onPress={() => setAdding(true)}
+        />
+      )}
+      <PlaceRow value={{ lat: shared.lat, lng: shared.lng }} onChange={clearOut.share} />
+      <AudienceRow
+        value={shared.groupId ?? null}
+        onChange={groupId => clearOut.share({ groupId })}
+      />
+      <PhotoSheet
+        visible={adding}
+        limit={limit}
+        onPhotos={clearOut.add}
+        onClose={() => setAdding(false)}
+      />
+    </Screen>
+  );
+}
+
+export default function ClearOutScreen(props: ScreenProps<'ClearOut'>): ReactElement {
+  return <WithDraft>{() => <ClearOut {...props} />}</WithDraft>;
+}

@@ -1,0 +1,71 @@
+import type { Post } from '@giveaway/core';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { EmptyState, QueryView, Screen, Text, toast } from '../../components';
+import { useDiscardGuard } from '../../libs/hooks/useDiscardGuard';
+import { useForm } from '../../libs/hooks/useForm';
+import { useT } from '../../libs/i18n';
+import type { ScreenProps } from '../../navigation/types';
+import { queryClient, queryKey, useApiMutation } from '../../services/api';
+import { forgetPhotos, withPhotos } from '../../services/photos';
+import { useMe } from '../../stores/session.store';
+import { isEditable } from '../PostDetail/ownPost';
+import { usePost } from '../PostDetail/usePost';
+import { FormScreen, PhotoField, PostFields } from './form';
+import { postFormSchema, valuesOf } from './form/values';
+
+function EditPost({ post }: { post: Post }): ReactElement {
+  const t = useT();
+  const navigation = useNavigation();
+  const params = { id: post.id };
+  const update = useApiMutation('updatePost');
+  // The pin starts unset, so the place is sent only if it is moved.
+  const form = useForm(postFormSchema, valuesOf(post));
+  const allowLeaving = useDiscardGuard(form.dirty);
+
+  const forgetAdded = useEffectEvent(() => void forgetPhotos(form.values.photoKeys));
+  useEffect(() => () => forgetAdded(), []);
+
+  const save = form.submit(async body => {
+    const keys = form.values.photoKeys;
+    const saved = await withPhotos(keys, () => update.mutateAsync({ params, body }));
+    queryClient.setQueryData(queryKey('getPost', { params }), saved);
+    allowLeaving();
+    toast(t('posting.saved'));
+    navigation.goBack();
+  });
+
+  return (
+    <FormScreen
+      title={t('posting.editTitle')}
+      offlineText={t('posting.editOffline')}
+      form={form}
+      submitLabel={t('common.save')}
+      onSubmit={save}
+    >
+      <PhotoField
+        value={form.values.photoKeys}
+        published={post.photoKeys}
+        onChange={photoKeys => form.set({ photoKeys })}
+        error={form.errorOf('photoKeys')}
+      />
+      <PostFields form={form} publishedAt={{ lat: post.approxLat, lng: post.approxLng }} />
+      <Text variant="secondary">{t('posting.fixed')}</Text>
+    </FormScreen>
+  );
+}
+
+export default function EditPostScreen({ route }: ScreenProps<'EditPost'>): ReactElement {
+  const t = useT();
+  const me = useMe();
+  const query = usePost(route.params.postId);
+  const post = query.data;
+  if (post?.ownerId === me.id && isEditable(post)) return <EditPost post={post} />;
+  return (
+    <Screen title={t('posting.editTitle')}>
+      <QueryView query={query}>
+        {() => <EmptyState icon="lock-outline" title={t('posting.notEditable')} />}
+      </QueryView>
+    </Screen>
+  );
+}

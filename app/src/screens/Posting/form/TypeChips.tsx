@@ -1,0 +1,30 @@
+import { POST_TYPES, type PostType } from '@giveaway/core';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Chip, ChipRow, typeIcons } from '../../../components';
+import { useT } from '../../../libs/i18n';
+import { space } from '../../../libs/theme';
+
+interface TypeChipsProps {
+  value: PostType;
+  onChange: (type: PostType) => void;
+}
+
+export function TypeChips({ value, onChange }: TypeChipsProps): ReactElement {
+  const t = useT();
+  return (
+    <View style={{ marginHorizontal: -space.lg, marginVertical: -space.sm }}>
+      <ChipRow scroll label={t('posting.type')}>
+        {POST_TYPES.map(type => (
+          <Chip
+            key={type}
+            icon={type === value ? typeIcons[type] : undefined}
+            label={t(`common.types.${type}`)}
+            selected={type === value}
+            onPress={() => onChange(type)}
+          />
+        ))}
+      </ChipRow>
+    </View>
+  );
+}

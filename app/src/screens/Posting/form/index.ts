@@ -1,0 +1,11 @@
+export { AudienceRow } from './AudienceRow';
+export { CategoryChip } from './CategoryChip';
+export { FormScreen } from './FormScreen';
+export { PhotoField } from './PhotoField';
+export { PlaceRow } from './PlaceRow';
+export { PostFields } from './PostFields';
+export { PriceReminder } from './PriceReminder';
+export { TypeChips } from './TypeChips';
+export { useDraftForm, type PostForm } from './useDraftForm';
+export { categoryOf } from './values';
+export { WithDraft } from './WithDraft';

@@ -1,0 +1,2 @@
+/** An installed app has its code with it. */
+export function keepAppOffline(): void {}
