@@ -25,7 +25,7 @@ const days = LIMITS.expiryWarningDays;
 const en: Wording = {
   someone: 'A neighbour',
   types: {
-    give: 'To give away',
+    give: 'Free to collect',
     swap: 'To swap',
     lend: 'To borrow',
     wanted: 'Wanted',
@@ -109,7 +109,6 @@ const WHY_HIDDEN: Record<string, Record<Locale, string> | undefined> = {
   harassment: { en: 'Harassment', de: 'Belästigung' },
   unsafe: { en: 'Unsafe', de: 'Gefährlich' },
   other: { en: 'Against the community rules', de: 'Verstoß gegen die Regeln' },
-  group: { en: 'Decision of a group admin', de: 'Entscheidung eines Gruppen-Admins' },
 };
 
 export interface NotificationText {

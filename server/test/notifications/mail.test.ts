@@ -20,7 +20,7 @@ it('mails what is unseen after two minutes, grouped, once, and without chat text
   ]);
   const [{ text }] = mails();
   expect(text).toContain(`Oak table\n${town.url}/chats/${chat.id}`);
-  expect(text).toMatch(/New match: Kids bike\nTo give away · [\d.]+ km away/);
+  expect(text).toMatch(/New match: Kids bike\nFree to collect · [\d.]+ km away/);
   expect(text).toContain(`${town.url}/posts/${post.id}`);
   expect(text).not.toMatch(/the mat\b|shed/);
 

@@ -1,5 +1,6 @@
 import { LIMITS, type Alert } from '@giveaway/core';
 import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import {
   Banner,
@@ -14,10 +15,10 @@ import {
 } from '../../components';
 import { useUpdateMe } from '../../libs/hooks/useUpdateMe';
 import { useT } from '../../libs/i18n';
+import { space } from '../../libs/theme';
 import { api, invalidate, useApiList } from '../../services/api';
 import { useMe } from '../../stores/session.store';
 import { alertCriteria, alertName, alertStatus } from './alertWording';
-import { useMutation } from '@tanstack/react-query';
 
 function AlertCard({ alert }: { alert: Alert }): ReactElement {
   const t = useT();
@@ -31,16 +32,15 @@ function AlertCard({ alert }: { alert: Alert }): ReactElement {
     onSettled: () => invalidate('alerts', 'matches'),
   });
   return (
-    <Card style={{ gap: 0, paddingBottom: 4 }}>
+    <Card style={{ gap: 0, paddingVertical: space.xs }}>
       <SwitchRow
         icon={alert.enabled ? 'bell-ring-outline' : 'bell-off-outline'}
         label={name}
-        hint={alertCriteria(alert)}
+        hint={`${alertCriteria(alert)}\n${alertStatus(alert)}`}
         value={toggle.isPending ? toggle.variables : alert.enabled}
         disabled={alert.paused}
         onChange={enabled => toggle.mutate(enabled)}
       />
-      <Text variant="secondary">{alertStatus(alert)}</Text>
       <InlineError error={toggle.error} />
       <Row gap="xs" style={{ flexWrap: 'wrap', justifyContent: 'flex-end' }}>
         {postId && (

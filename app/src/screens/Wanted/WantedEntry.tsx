@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { CountBadge, Icon, Text, Touchable, typeIcons } from '../../components';
+import { CountBadge, Icon, Text, Touchable } from '../../components';
 import { useT } from '../../libs/i18n';
 import { makeStyles, radius, size, space } from '../../libs/theme';
 import { useInbox } from '../../services/push/useInbox';
@@ -19,7 +19,7 @@ export function WantedEntry(): ReactElement {
         onPress={() => navigation.navigate('CreateWanted')}
         style={[styles.part, styles.ask]}
       >
-        <Icon name={typeIcons.wanted} size={20} color="accent" />
+        <Icon name="bullhorn-outline" size={20} color="accent" />
         <Text variant="cardTitle" style={styles.ask}>
           {t('wanted.entry')}
         </Text>

@@ -1,0 +1,126 @@
+import { expect, expectAccessible, jpeg, kmAway, test } from './support';
+import { alertKeywords, button, fillAlerts, listenAt } from './support/wanted';
+
+test('check 5: an alert for "bike" gets one push when "Kids bike" is posted 3 km away', async ({
+  town,
+  openApp,
+}) => {
+  const ada = await town.signUp({ name: 'Ada', home: kmAway(3) });
+  const ben = await town.signUp({ name: 'Ben' });
+  const seeker = await openApp(ben);
+  const pushes = [];
+  seeker.on('websocket', socket =>
+    socket.on('framereceived', ({ payload }) => {
+      if (JSON.parse(String(payload)).event === 'notification:new') pushes.push(payload);
+    }),
+  );
+  await listenAt(seeker, '/');
+  await button(seeker, 'Matches').click();
+  await seeker.getByRole('tab', { name: 'Search alerts' }).click();
+  await button(seeker, 'New search alert').click();
+  await seeker.getByLabel('Keywords').fill('bike');
+  await button(seeker, '10 km').click();
+  await expectAccessible(seeker);
+  await button(seeker, 'Save').click();
+  await expect(seeker.getByText('No match yet')).toBeVisible();
+  await expectAccessible(seeker);
+  await button(seeker, 'Back').click();
+
+  const giver = await openApp(ada);
+  await button(giver, 'New post').click();
+  const choosing = giver.waitForEvent('filechooser');
+  await button(giver, 'Choose from gallery').click();
+  await (await choosing).setFiles({ name: 'a.jpg', mimeType: 'image/jpeg', buffer: await jpeg() });
+  await giver.getByLabel('Title').fill('Kids bike');
+  await button(giver, 'Publish').click();
+
+  await expect(button(seeker, /^New match: Kids bike Free to collect · [\d.]+ km away$/)).toBeVisible();
+  await button(seeker, 'Notifications, 1 new').click();
+  await expect(seeker.getByText('New', { exact: true })).toBeVisible();
+  await expectAccessible(seeker);
+  await button(seeker, /New match: Kids bike.*just now/).click();
+  await expect(seeker).toHaveURL(/\/posts\//);
+  expect(pushes).toHaveLength(1);
+  expect((await ben.call('alerts')).items).toMatchObject([
+    { keywords: 'bike', radiusKm: 10, lastNotifiedAt: expect.any(String) },
+  ]);
+  expect((await ben.call('notifications')).unseen).toBe(0);
+});
+
+test('a tab in the background raises a system notification, which opens the post', async ({
+  town,
+  openApp,
+}) => {
+  const [ada, ben] = [await town.signUp(), await town.signUp()];
+  await ben.call('createAlert', { body: { keywords: 'bike' } });
+  const page = await openApp(ben, '/', { permissions: ['notifications'] });
+  await listenAt(page, '/');
+  await page.evaluate(() => Object.defineProperty(document, 'visibilityState', { value: 'hidden' }));
+  const starting = page.context().waitForEvent('serviceworker', worker => worker.url().includes('/notifications/'));
+  const post = await ada.post({ title: 'Kids bike' });
+
+  const worker = await starting;
+  await expect
+    .poll(() =>
+      worker.evaluate(async () =>
+        (await self.registration.getNotifications()).map(({ title, body }) => [title, body]),
+      ),
+    )
+    .toEqual([['New match: Kids bike', 'Free to collect · <1 km away']]);
+  await worker.evaluate(async () => {
+    const [notification] = await self.registration.getNotifications();
+    // Only the browser's own events may extend the worker's life or move the focus.
+    const tap = new NotificationEvent('notificationclick', { notification });
+    self.dispatchEvent(Object.assign(tap, { waitUntil: work => work.catch(() => {}) }));
+  });
+  await expect(page).toHaveURL(`/posts/${post.id}`);
+});
+
+test('an empty search becomes an alert in one tap, replacing one at the limit', async ({
+  town,
+  openApp,
+}) => {
+  const ben = await town.signUp();
+  const page = await openApp(ben);
+  await page.getByRole('searchbox').fill('looking for');
+  await button(page, 'Alert me about “looking for”').click();
+  await expect(page.getByRole('alert')).toContainText('Name the thing you are looking for');
+
+  await fillAlerts(ben);
+  await page.getByRole('searchbox').fill('canoe');
+  await button(page, 'Alert me about “canoe”').click();
+  await button(page, 'Replace this alert').click();
+  await expect(page.getByRole('alert')).toHaveText('Choose the alert to replace');
+  await page.getByRole('radio', { name: /^sofa/ }).click();
+  await expectAccessible(page);
+  await button(page, 'Replace this alert').click();
+  await expect(button(page, 'Alert is on for “canoe”')).toBeVisible();
+  expect(await alertKeywords(ben)).toEqual(expect.not.arrayContaining(['sofa']));
+  expect(await alertKeywords(ben)).toHaveLength(10);
+});
+
+test('Matches says what matched and what is gone, with loose ones last', async ({
+  town,
+  openApp,
+}) => {
+  const [ada, ben] = [await town.signUp(), await town.signUp()];
+  await ben.call('createAlert', { body: { keywords: 'table' } });
+  const gone = await ada.post({ title: 'Garden table' });
+  await ada.post({ title: 'Kleiner Tisch' });
+  await ada.post({ title: 'Side tables' });
+  await ada.post({ title: 'Comfortable shoes' });
+  await town.settle();
+  await ada.call('handOverPost', { params: { id: gone.id }, body: { userId: null } });
+
+  const page = await openApp(ben, '/matches');
+  await expect(page.getByText(/^Matched “/)).toHaveText([/tables/, /Tisch/, /table/, /Comfortable/]);
+  await expect(page.getByText('No longer available')).toBeVisible();
+  await expect(button(page, 'Contact about Garden table')).toBeHidden();
+  await expectAccessible(page);
+  await expect.poll(async () => (await ben.call('notifications')).unseen).toBe(0);
+
+  await button(page, 'Not interested in Side tables').click();
+  await expect(page.getByText('Side tables')).toBeHidden();
+  await button(page, 'Contact about Kleiner Tisch').click();
+  await expect(page).toHaveURL(/\/chats\//);
+});

@@ -1,0 +1,21 @@
+import type { Page } from '@playwright/test';
+
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+
+export const askField = (page: Page) => page.getByLabel('What are you looking for?');
+
+/** Loads a page and waits for its socket, after which the device registers for notifications. */
+export async function listenAt(page: Page, path: string): Promise<void> {
+  await Promise.all([page.waitForResponse('**/api/push-tokens'), page.goto(path)]);
+}
+
+/** As many alerts as a person may have. */
+export async function fillAlerts(person): Promise<void> {
+  for (const keywords of 'lamp sofa desk tent drill kettle rug pram fan mirror'.split(' ')) {
+    await person.call('createAlert', { body: { keywords } });
+  }
+}
+
+export const alertKeywords = async person =>
+  (await person.call('alerts')).items.map(alert => alert.keywords);

@@ -1,0 +1,141 @@
+import { thread } from '../server/test/support/chat';
+import { expect, expectAccessible, jpeg, test } from './support';
+import { alertKeywords, askField, button, fillAlerts } from './support/wanted';
+
+async function pickPhoto(page) {
+  const choosing = page.waitForEvent('filechooser');
+  await button(page, 'Choose from gallery').click();
+  await (await choosing).setFiles({ name: 'a.jpg', mimeType: 'image/jpeg', buffer: await jpeg() });
+}
+
+test('from asking to "Got it", with two offers and a rating', async ({ town, openApp }) => {
+  const [ada, ben, cleo] = await Promise.all(['Ada', 'Ben', 'Cleo'].map(name => town.signUp({ name })));
+  await cleo.post({ title: 'Red bicycle' });
+
+  const seeker = await openApp(ben);
+  await button(seeker, 'Need something? Ask').click();
+  await askField(seeker).fill('Looking for a bike for my son');
+  await expect(button(seeker, /^Remove /)).toHaveText(['bike']);
+  await expect(button(seeker, /^Red bicycle Give/)).toBeVisible();
+  await expectAccessible(seeker);
+  await button(seeker, 'Publish').click();
+  await expect(button(seeker, 'Offers (0)')).toBeVisible();
+  const [{ postId }] = (await ben.call('alerts')).items;
+
+  const giver = await openApp(ada);
+  await button(giver, 'New post').click();
+  await pickPhoto(giver);
+  await giver.getByLabel('Title').fill('Kinderfahrrad');
+  await expect(giver.getByText('A neighbour is looking for this')).toBeVisible();
+  await button(giver, 'Offer').click();
+  await expectAccessible(giver);
+  await button(giver, 'Publish').click();
+  await expect(button(seeker, 'Offers (1)')).toBeVisible();
+
+  const other = await openApp(cleo, `/posts/${postId}`);
+  await button(other, 'I have this').click();
+  await expect(button(other, 'Red bicycle Give')).toBeVisible();
+  await expectAccessible(other);
+  await button(other, 'Red bicycle Give').click();
+  await expect(other).toHaveURL(/\/chats\//);
+  await expect(button(seeker, 'Offers (2)')).toBeVisible();
+  await expect(button(seeker, 'Matches (2)')).toBeVisible();
+
+  await button(seeker, 'Got it').click();
+  await button(seeker, 'Close my post').click();
+  await expect(seeker.getByRole('alert')).toHaveText('Choose who you got it from');
+  await seeker.getByRole('radio', { name: 'Ada' }).click();
+  await expectAccessible(seeker);
+  await button(seeker, 'Close my post').click();
+  await seeker.getByRole('radio', { name: '5 stars' }).click();
+  await button(seeker, 'Send rating').click();
+
+  await expect(other.getByText('This one is gone. Thank you for writing.').first()).toBeVisible();
+  await expect.poll(async () => (await ada.call('getMe')).ratingAvg).toBe(5);
+  expect((await ada.call('notifications')).items.map(item => item.kind)).toContain('rate');
+  expect((await ben.call('alerts')).items).toMatchObject([{ enabled: false, paused: true }]);
+  expect((await ben.call('getPost', { params: { id: postId } })).status).toBe('done');
+});
+
+test('"I have this" opens a chat with a photo', async ({ town, openApp }) => {
+  const [ada, ben] = [await town.signUp(), await town.signUp()];
+  const wanted = await ben.post({ type: 'wanted', title: 'Ladder', photoKeys: [] });
+  const page = await openApp(ada, `/posts/${wanted.id}`);
+  await button(page, 'I have this').click();
+  await pickPhoto(page);
+  await expect(page).toHaveURL(/\/chats\//);
+  const [chat] = (await ben.call('conversations')).items;
+  expect(await thread(ben, chat.id)).toMatchObject([{ kind: 'photo', text: 'I have this.' }]);
+});
+
+test('bad keywords say what to change, and the post survives them and a reload', async ({
+  town,
+  openApp,
+}) => {
+  const ben = await town.signUp();
+  const page = await openApp(ben, '/ask');
+  await askField(page).fill('Suche Kinderfahrrad');
+  await button(page, 'Remove Kinderfahrrad').click();
+  const messages = {
+    '': 'Name the thing you are looking for',
+    '?!...': 'Name the thing you are looking for',
+    'looking for a': 'Name the thing you are looking for',
+    'red blue green small big old new kids bike bell lock rack seat': 'Use 12 keywords at most',
+    ['x'.repeat(300)]: '200',
+  };
+  for (const [keywords, message] of Object.entries(messages)) {
+    await page.getByLabel('Add a keyword').fill(keywords);
+    await button(page, 'Publish').click();
+    await expect(page.getByRole('alert').first()).toContainText(message);
+    while (await button(page, /^Remove /).count()) await button(page, /^Remove /).first().click();
+  }
+
+  await page.getByLabel('Add a keyword').fill('Fahrrad, rot');
+  await page.reload();
+  await expect(askField(page)).toHaveValue('Suche Kinderfahrrad');
+  await button(page, 'Publish').click();
+  await expect(button(page, 'Got it')).toBeVisible();
+  expect(await alertKeywords(ben)).toEqual(['Fahrrad rot']);
+});
+
+test('with ten alerts the post is published, and one alert can be replaced', async ({
+  town,
+  openApp,
+}) => {
+  const ben = await town.signUp();
+  await fillAlerts(ben);
+  const page = await openApp(ben, '/ask');
+  await askField(page).fill('Need a ladder');
+  await button(page, 'Publish').click();
+  await expect(page.getByText('You already have 10 alerts')).toBeVisible();
+  expect(await ben.feedTitles()).toEqual(['Need a ladder']);
+  await button(page, 'Close').click();
+
+  await button(page, 'Add an alert').click();
+  await expect(page.getByLabel('Keywords', { exact: true })).toHaveValue('ladder');
+  await button(page, 'Save').click();
+  await page.getByRole('radio', { name: /^lamp/ }).click();
+  await button(page, 'Replace this alert').click();
+  await expect(button(page, 'Matches (0)')).toBeVisible();
+  expect((await ben.call('alerts')).items[0]).toMatchObject({
+    keywords: 'ladder',
+    postId: expect.any(String),
+  });
+});
+
+test('a Wanted post published offline goes out with its alert', async ({ town, openApp }) => {
+  const ben = await town.signUp();
+  const page = await openApp(ben);
+  await button(page, 'Need something? Ask').click();
+  await askField(page).fill('Looking for a tent');
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await page.context().setOffline(true);
+  await button(page, 'Publish').click();
+  await expect(askField(page)).toBeHidden();
+  await expect(page.getByText('Looking for a tent').last()).toBeVisible();
+  expect(await ben.feedTitles()).toEqual([]);
+
+  await page.context().setOffline(false);
+  await expect.poll(() => alertKeywords(ben)).toEqual(['tent']);
+  expect(await ben.feedTitles()).toEqual(['Looking for a tent']);
+});
