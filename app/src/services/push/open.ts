@@ -35,7 +35,8 @@ export function openNotification(notification: Notification): void {
 export function isOnScreen({ kind, postId, conversationId }: Notification): boolean {
   const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
   const params: Record<string, unknown> = { ...route?.params };
-  if (kind === 'chat') return route?.name === 'Chat' && params.conversationId === conversationId;
+  const isInChat = kind === 'chat' || kind === 'reservedForYou' || kind === 'reservationEnded';
+  if (isInChat) return route?.name === 'Chat' && params.conversationId === conversationId;
   if (kind === 'rate') return route?.name === 'Rate' && params.postId === postId;
   const isNewPost = kind === 'alert' || kind === 'groupPost';
   return isNewPost && route?.name === 'PostDetail' && params.postId === postId;
