@@ -34,7 +34,9 @@ test('check 5: an alert for "bike" gets one push when "Kids bike" is posted 3 km
   await giver.getByLabel('Title').fill('Kids bike');
   await button(giver, 'Publish').click();
 
-  await expect(button(seeker, /^New match: Kids bike Free to collect · [\d.]+ km away$/)).toBeVisible();
+  await expect(
+    button(seeker, /^New match: Kids bike Free to collect · [\d.]+ km away$/),
+  ).toBeVisible();
   await button(seeker, 'Notifications, 1 new').click();
   await expect(seeker.getByText('New', { exact: true })).toBeVisible();
   await expectAccessible(seeker);
@@ -55,8 +57,12 @@ test('a tab in the background raises a system notification, which opens the post
   await ben.call('createAlert', { body: { keywords: 'bike' } });
   const page = await openApp(ben, '/', { permissions: ['notifications'] });
   await listenAt(page, '/');
-  await page.evaluate(() => Object.defineProperty(document, 'visibilityState', { value: 'hidden' }));
-  const starting = page.context().waitForEvent('serviceworker', worker => worker.url().includes('/notifications/'));
+  await page.evaluate(() =>
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' }),
+  );
+  const starting = page
+    .context()
+    .waitForEvent('serviceworker', worker => worker.url().includes('/notifications/'));
   const post = await ada.post({ title: 'Kids bike' });
 
   const worker = await starting;
@@ -113,7 +119,12 @@ test('Matches says what matched and what is gone, with loose ones last', async (
   await ada.call('handOverPost', { params: { id: gone.id }, body: { userId: null } });
 
   const page = await openApp(ben, '/matches');
-  await expect(page.getByText(/^Matched “/)).toHaveText([/tables/, /Tisch/, /table/, /Comfortable/]);
+  await expect(page.getByText(/^Matched “/)).toHaveText([
+    /tables/,
+    /Tisch/,
+    /table/,
+    /Comfortable/,
+  ]);
   await expect(page.getByText('No longer available')).toBeVisible();
   await expect(button(page, 'Contact about Garden table')).toBeHidden();
   await expectAccessible(page);

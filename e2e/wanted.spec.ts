@@ -9,7 +9,9 @@ async function pickPhoto(page) {
 }
 
 test('from asking to "Got it", with two offers and a rating', async ({ town, openApp }) => {
-  const [ada, ben, cleo] = await Promise.all(['Ada', 'Ben', 'Cleo'].map(name => town.signUp({ name })));
+  const [ada, ben, cleo] = await Promise.all(
+    ['Ada', 'Ben', 'Cleo'].map(name => town.signUp({ name })),
+  );
   await cleo.post({ title: 'Red bicycle' });
 
   const seeker = await openApp(ben);
@@ -87,7 +89,10 @@ test('bad keywords say what to change, and the post survives them and a reload',
     await page.getByLabel('Add a keyword').fill(keywords);
     await button(page, 'Publish').click();
     await expect(page.getByRole('alert').first()).toContainText(message);
-    while (await button(page, /^Remove /).count()) await button(page, /^Remove /).first().click();
+    while (await button(page, /^Remove /).count())
+      await button(page, /^Remove /)
+        .first()
+        .click();
   }
 
   await page.getByLabel('Add a keyword').fill('Fahrrad, rot');

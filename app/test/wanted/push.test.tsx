@@ -64,7 +64,9 @@ test('in the background a match goes to the system once, and its tap opens the p
   AppState.currentState = 'background';
   const post = await giver.post({ title: 'Kids bike' });
   await waitFor(() => expect(system.badge).toBe(1));
-  await waitFor(() => expect(shown()).toEqual([['New match: Kids bike', 'Free to collect · <1 km away']]));
+  await waitFor(() =>
+    expect(shown()).toEqual([['New match: Kids bike', 'Free to collect · <1 km away']]),
+  );
 
   const [request] = system.shown.values();
   system.shown.clear();

@@ -2,7 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { answerDialog, neighbour, openApp, press, setConnected, user } from '../support/app';
 
 const alertsOf = async person => (await person.api('alerts')).items;
-const chips = () => screen.queryAllByRole('button', { name: /^Remove / }).map(chip => chip.props.accessibilityLabel);
+const chips = () =>
+  screen.queryAllByRole('button', { name: /^Remove / }).map(chip => chip.props.accessibilityLabel);
 
 beforeEach(() => jest.spyOn(console, 'info').mockImplementation(() => {}));
 
@@ -81,7 +82,11 @@ test('an alert that cannot be saved offline says so and keeps what was typed', a
 });
 
 test('the giver sees Wanted posts but no alerts, and a changed title drops the choice', async () => {
-  const [ada, ben, cleo] = [await neighbour('Ada'), await neighbour('Ben'), await neighbour('Cleo')];
+  const [ada, ben, cleo] = [
+    await neighbour('Ada'),
+    await neighbour('Ben'),
+    await neighbour('Cleo'),
+  ];
   await ben.post({ type: 'wanted', title: 'Looking for a bike', photoKeys: [] });
   await cleo.api('createAlert', { body: { keywords: 'bike' } });
   await openApp({ as: ada });

@@ -18,7 +18,11 @@ interface Batch {
 const sendMail = signal<Batch>('notifications.sendMail');
 
 /** Nothing if the person wants no mail, or has none of these left to see. */
-async function mailFor(ctx: Context, scope: Scope, { userId, ids }: Batch): Promise<Mail | undefined> {
+async function mailFor(
+  ctx: Context,
+  scope: Scope,
+  { userId, ids }: Batch,
+): Promise<Mail | undefined> {
   const reader = await scope.db
     .selectFrom('users')
     .select(['email', 'locale'])

@@ -17,7 +17,6 @@ export const wanted = defineTexts(
       removeKeyword: 'Remove {{word}}',
       within: 'Within {{km}} km',
       photos: 'Photo (optional)',
-      publish: 'Publish',
     },
     alerts: {
       title: 'Search alerts',
@@ -118,7 +117,6 @@ export const wanted = defineTexts(
       removeKeyword: '{{word}} entfernen',
       within: 'Im Umkreis von {{km}} km',
       photos: 'Foto (optional)',
-      publish: 'Veröffentlichen',
     },
     alerts: {
       title: 'Suchaufträge',

@@ -6,6 +6,7 @@ import { Button, Row } from '../../components';
 import { useT } from '../../libs/i18n';
 import { useApiQuery } from '../../services/api';
 import { useMe } from '../../stores/session.store';
+import { HandoverActions } from '../Handover/HandoverActions';
 import { GotItSheet } from './GotItSheet';
 import { IHaveThisSheet } from './IHaveThisSheet';
 
@@ -95,14 +96,18 @@ function GiverActions({ post, handover }: ActionsProps): ReactElement {
 }
 
 /** The pinned actions of a Wanted post. Once it is settled, they are those of any handover. */
-export function WantedActions({ post }: { post: Post }): ReactElement | null {
+export function WantedActions({ post }: { post: Post }): ReactElement {
   const isMine = useMe().id === post.ownerId;
   const handover = useApiQuery('getHandover', { params: { id: post.id } }).data;
   const isOpen = post.status === 'active' && !post.expired;
   if (isMine && (isOpen || post.status === 'reserved')) {
     return <SeekerActions post={post} handover={handover} />;
   }
-  return isOpen ? <GiverActions post={post} handover={handover} /> : null;
+  return isOpen ? (
+    <GiverActions post={post} handover={handover} />
+  ) : (
+    <HandoverActions post={post} />
+  );
 }
 
 const styles = StyleSheet.create({ wrap: { flexWrap: 'wrap' }, grow: { flexGrow: 1 } });

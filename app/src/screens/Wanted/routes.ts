@@ -11,6 +11,7 @@ export type WantedParams = {
 };
 
 export const wantedRoutes: FeatureRoutes<WantedParams> = {
+  CreateWanted: { path: 'ask', load: () => import('./CreateWantedScreen') },
   Alerts: { path: 'alerts', load: () => import('./AlertsAndMatchesScreen') },
   Matches: { path: 'matches', load: () => import('./AlertsAndMatchesScreen') },
   NewAlert: { path: 'new-alert', load: () => import('./NewAlertScreen') },

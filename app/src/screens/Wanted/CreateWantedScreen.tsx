@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { Column, Field, TextField } from '../../components';
+import { useT } from '../../libs/i18n';
+import type { ScreenProps } from '../../navigation/types';
+import type { Draft } from '../../stores/drafts.store';
+import {
+  AudienceRow,
+  CategoryChip,
+  FormScreen,
+  PhotoField,
+  PlaceRow,
+  PriceReminder,
+  TypeChips,
+  WithDraft,
+} from '../Posting/form';
+import { AlertChoice } from './AlertChoice';
+import { NearbyOffers } from './NearbyOffers';
+import { useWantedForm } from './useWantedForm';
+
+interface WantedFormProps {
+  draft?: Draft;
+  title?: string;
+  groupId?: string;
+}
+
+function WantedForm({ draft, ...start }: WantedFormProps): ReactElement {
+  const t = useT();
+  const { form, submit, switchTo, alert, setAlert, setTitle, replaceSheet } = useWantedForm(
+    draft,
+    start,
+  );
+  const { title, description, category, photoKeys, groupId, lat, lng } = form.values;
+  const place = lat === undefined || lng === undefined ? null : { lat, lng };
+  return (
+    <FormScreen
+      title={t('wanted.create.title')}
+      form={form}
+      submitLabel={t('posting.publish')}
+      onSubmit={submit}
+    >
+      <TypeChips value="wanted" onChange={switchTo} />
+      <Column gap="md">
+        <TextField
+          label={t('wanted.create.what')}
+          placeholder={t('wanted.create.example')}
+          autoFocus={!draft}
+          enterKeyHint="done"
+          {...form.field('title')}
+          onChangeText={setTitle}
+        />
+        <NearbyOffers {...alert} place={place} />
+      </Column>
+      <AlertChoice
+        on={!!form.values.alert}
+        value={alert}
+        onChange={setAlert}
+        error={form.errorOf('alert')}
+      />
+      <Column gap="sm">
+        <TextField
+          multiline
+          label={t('posting.fields.description')}
+          placeholder={t('posting.descriptionExample.wanted')}
+          {...form.field('description')}
+        />
+        <PriceReminder text={`${title} ${description}`} />
+        <CategoryChip
+          title={title}
+          value={category}
+          onChange={chosen => form.set({ category: chosen })}
+        />
+      </Column>
+      <Field label={t('wanted.create.photos')}>
+        <PhotoField
+          value={photoKeys}
+          onChange={keys => form.set({ photoKeys: keys })}
+          error={form.errorOf('photoKeys')}
+        />
+      </Field>
+      <PlaceRow value={form.values} onChange={form.set} error={form.errorOf('lat')} />
+      <AudienceRow
+        value={groupId}
+        onChange={chosen => form.set({ groupId: chosen })}
+        error={form.errorOf('groupId')}
+      />
+      {replaceSheet}
+    </FormScreen>
+  );
+}
+
+export default function CreateWantedScreen({ route }: ScreenProps<'CreateWanted'>): ReactElement {
+  const { draftId, title, groupId } = route.params ?? {};
+  return (
+    <WithDraft draftId={draftId}>
+      {draft => <WantedForm draft={draft} title={title} groupId={groupId} />}
+    </WithDraft>
+  );
+}
