@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { Card, Chip, ChipRow, RadiusPicker, SwitchRow } from '../../components';
+import { Card, MenuRow, RadiusPicker, SwitchRow } from '../../components';
 import { useT } from '../../libs/i18n';
+import { space } from '../../libs/theme';
 import { KeywordChips } from './KeywordChips';
 
 export interface WantedAlert {
@@ -20,7 +21,7 @@ export function AlertChoice({ on, value, onChange, error }: AlertChoiceProps): R
   const t = useT();
   const [radiusOpen, setRadiusOpen] = useState(false);
   return (
-    <Card style={{ gap: 4, paddingVertical: 4 }}>
+    <Card style={{ gap: space.xs, paddingVertical: space.xs }}>
       <SwitchRow
         icon="bell-ring-outline"
         label={t('wanted.create.tellMe')}
@@ -41,13 +42,11 @@ export function AlertChoice({ on, value, onChange, error }: AlertChoiceProps): R
         />
       )}
       {on && !radiusOpen && (
-        <ChipRow>
-          <Chip
-            icon="map-marker-radius-outline"
-            label={t('wanted.create.within', { km: value.radiusKm })}
-            onPress={() => setRadiusOpen(true)}
-          />
-        </ChipRow>
+        <MenuRow
+          icon="map-marker-radius-outline"
+          label={t('wanted.create.within', { km: value.radiusKm })}
+          onPress={() => setRadiusOpen(true)}
+        />
       )}
     </Card>
   );

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import {
   Button,
   Column,
-  Icon,
   InlineError,
   Loading,
   PostThumb,
@@ -79,7 +78,6 @@ export function IHaveThisSheet({ post, onClose }: IHaveThisSheetProps): ReactEle
                     title={offer.title}
                     status={t(`common.types.${offer.type}`)}
                     onPress={() => send({ offeredPostId: offer.id })}
-                    trailing={<Icon name="send-outline" color="muted" />}
                   />
                 ))}
               </Column>

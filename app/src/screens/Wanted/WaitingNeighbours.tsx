@@ -1,9 +1,10 @@
 import { LIMITS, visibleLength, type Post } from '@giveaway/core';
 import { useEffect, type ReactElement } from 'react';
-import { Avatar, Banner, Chip, Column, Row, Text } from '../../components';
+import { Avatar, Chip, Column, Row, Text } from '../../components';
 import { formatDistance } from '../../libs/format';
 import { useDebounced } from '../../libs/hooks/useDebounced';
 import { useT } from '../../libs/i18n';
+import { makeStyles, radius, space } from '../../libs/theme';
 import { useApiQuery } from '../../services/api';
 import { useMe } from '../../stores/session.store';
 
@@ -20,6 +21,7 @@ interface WaitingNeighboursProps {
 export function WaitingNeighbours(props: WaitingNeighboursProps): ReactElement | null {
   const { groupId, value, onChange } = props;
   const t = useT();
+  const styles = useStyles();
   const me = useMe();
   const q = useDebounced(props.title.trim());
   const length = visibleLength(q);
@@ -45,11 +47,15 @@ export function WaitingNeighbours(props: WaitingNeighboursProps): ReactElement |
 
   if (waiting.length === 0) return null;
   return (
-    <Banner
-      icon="account-search-outline"
-      title={t('wanted.waiting.title', { count: waiting.length })}
-      text={t('wanted.waiting.hint')}
-    >
+    <Column gap="sm" style={styles.frame}>
+      <Column role="status">
+        <Text variant="cardTitle" color="accent">
+          {t('wanted.waiting.title', { count: waiting.length })}
+        </Text>
+        <Text variant="secondary">
+          {t(value.length > 0 ? 'wanted.waiting.chosen' : 'wanted.waiting.hint')}
+        </Text>
+      </Column>
       {waiting.map(({ id, owner, title, distanceKm }) => {
         const chosen = value.includes(id);
         return (
@@ -59,7 +65,7 @@ export function WaitingNeighbours(props: WaitingNeighboursProps): ReactElement |
               <Text variant="cardTitle" numberOfLines={2}>
                 {title}
               </Text>
-              <Text variant="secondary" color="text">
+              <Text variant="secondary">
                 {owner.displayName} · {formatDistance(distanceKm)}
               </Text>
             </Column>
@@ -72,6 +78,15 @@ export function WaitingNeighbours(props: WaitingNeighboursProps): ReactElement |
           </Row>
         );
       })}
-    </Banner>
+    </Column>
   );
 }
+
+const useStyles = makeStyles(colors => ({
+  frame: {
+    padding: space.md,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.accentFill,
+  },
+}));
