@@ -18,7 +18,7 @@ test('from asking to "Got it", with two offers and a rating', async ({ town, ope
   await button(seeker, 'Need something? Ask').click();
   await askField(seeker).fill('Looking for a bike for my son');
   await expect(button(seeker, /^Remove /)).toHaveText(['bike']);
-  await expect(button(seeker, /^Red bicycle Give/)).toBeVisible();
+  await expect(button(seeker, /^Red bicycle .* Give/)).toBeVisible();
   await expectAccessible(seeker);
   await button(seeker, 'Publish').click();
   await expect(button(seeker, 'Offers (0)')).toBeVisible();

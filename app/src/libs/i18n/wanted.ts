@@ -104,7 +104,7 @@ export const wanted = defineTexts(
   },
   {
     ask: 'Gesuch aufgeben',
-    entry: 'Du suchst etwas? Frag',
+    entry: 'Gesuch aufgeben',
     create: {
       title: 'Frag deine Nachbarn',
       what: 'Was suchst du?',
@@ -114,7 +114,7 @@ export const wanted = defineTexts(
       tellMe: 'Sag mir, wenn es angeboten wird',
       keywordsHint: 'Ein Angebot muss alle enthalten. Mehrzahl und andere Namen zählen auch.',
       keywordsFromTitle: 'Die Suchwörter kommen aus deinem Titel.',
-      addKeyword: 'Suchwort hinzufügen',
+      addKeyword: 'Weiteres Wort',
       removeKeyword: '{{word}} entfernen',
       within: 'Im Umkreis von {{km}} km',
       photos: 'Foto (optional)',

@@ -7,6 +7,7 @@ import {
   Button,
   Card,
   EmptyState,
+  IconButton,
   InlineError,
   PagedList,
   Row,
@@ -58,11 +59,10 @@ function AlertCard({ alert }: { alert: Alert }): ReactElement {
           accessibilityLabel={t('wanted.alerts.matchesOf', { name })}
           onPress={() => navigation.navigate('AlertMatches', { alertId })}
         />
-        <Button
-          small
-          variant="text"
-          label={t('common.edit')}
-          accessibilityLabel={t('wanted.alerts.editNamed', { name })}
+        <IconButton
+          icon="pencil-outline"
+          color="accent"
+          label={t('wanted.alerts.editNamed', { name })}
           onPress={() => navigation.navigate('EditAlert', { alertId })}
         />
       </Row>

@@ -88,5 +88,5 @@ const useStyles = makeStyles(colors => ({
     backgroundColor: colors.soft,
   },
   word: { flexShrink: 1 },
-  input: { flex: 1, minWidth: 170, minHeight: size.touch, paddingHorizontal: space.xs },
+  input: { flex: 1, minWidth: 128, minHeight: size.touch, paddingHorizontal: space.xs },
 }));

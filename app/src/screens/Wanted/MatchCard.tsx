@@ -20,14 +20,14 @@ export function MatchCard({ match }: { match: Match }): ReactElement {
   const navigation = useNavigation();
   const chat = useOpenChat(postId);
   const dismiss = useApiMutation('dismissMatch', { invalidates: ['matches'] });
-  const status = [t(`wanted.matches.${availabilityOf(match)}`)];
-  const facts = available ? [t(`common.types.${post.type}`), formatDistance(post.distanceKm)] : [];
+  const status = t(`wanted.matches.${availabilityOf(match)}`);
+  const facts = available ? [formatDistance(post.distanceKm), t(`common.types.${post.type}`)] : [];
   const reason = word ? t('wanted.matches.word', { word }) : t('wanted.matches.category');
   return (
     <RowCard
       leading={<PostThumb post={post} />}
       title={title}
-      status={[...status, ...facts].join(' · ')}
+      status={[status, ...facts].join(' · ')}
       detail={`${reason} · ${formatAge(post.createdAt)}`}
       onPress={available ? () => navigation.navigate('PostDetail', { postId }) : undefined}
     >

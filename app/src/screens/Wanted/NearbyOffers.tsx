@@ -57,7 +57,7 @@ export function NearbyOffers({
               {post.title}
             </Text>
             <Text variant="caption" color="accent">
-              {t(`common.types.${post.type}`)} · {formatDistance(post.distanceKm)}
+              {formatDistance(post.distanceKm)} · {t(`common.types.${post.type}`)}
             </Text>
           </Touchable>
         ))}

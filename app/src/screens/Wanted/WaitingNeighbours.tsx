@@ -1,6 +1,6 @@
 import { LIMITS, visibleLength, type Post } from '@giveaway/core';
 import { useEffect, type ReactElement } from 'react';
-import { Avatar, Chip, Column, Row, Text } from '../../components';
+import { Chip, Column, Row, Text } from '../../components';
 import { formatDistance } from '../../libs/format';
 import { useDebounced } from '../../libs/hooks/useDebounced';
 import { useT } from '../../libs/i18n';
@@ -60,7 +60,6 @@ export function WaitingNeighbours(props: WaitingNeighboursProps): ReactElement |
         const chosen = value.includes(id);
         return (
           <Row key={id} gap="md" role="group" aria-label={`${owner.displayName}: ${title}`}>
-            <Avatar name={owner.displayName} photoKey={owner.avatarKey} size={36} />
             <Column grow>
               <Text variant="cardTitle" numberOfLines={2}>
                 {title}
