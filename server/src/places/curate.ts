@@ -1,10 +1,4 @@
-import {
-  ApiError,
-  refusalsOf,
-  storedPlaceSchema,
-  type PlaceFields,
-  type PlaceStatus,
-} from '@giveaway/core';
+import { ApiError, refusalsOf, storedPlaceSchema, type PlaceFields } from '@giveaway/core';
 import type { PlaceRow } from '../db/tables/places';
 import { signal } from '../platform/signal';
 import type { Tx } from '../platform/transaction';
@@ -27,10 +21,6 @@ export function savePlace(tx: Tx, { seq: _seq, id, ...columns }: PlaceRow): Prom
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();
-}
-
-export async function setPlaceStatus(tx: Tx, id: string, status: PlaceStatus): Promise<PlaceRow> {
-  return savePlace(tx, { ...(await placeById(tx, id)), status });
 }
 
 export async function decidePlace(

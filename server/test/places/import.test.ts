@@ -1,22 +1,18 @@
-import { execFile } from 'node:child_process';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
 import { openTown } from '../support';
+import { runCommand } from '../support/process';
 
 const SHEET = 'name,lat,lng\nBücherbox – Nord,52.52,13.41\nShelf,52.53,13.42\n';
 
 async function importInto(town, content, ...options) {
   const file = join(town.ctx.settings.DATA_DIR, 'places.csv');
   await writeFile(file, content);
-  const command = ['bin/giveaway.js', 'places', 'import', file, ...options];
-  const env = { ...process.env, DATABASE_URL: '', ...town.env };
-  const {
-    code = 0,
-    stdout,
-    stderr,
-  } = await promisify(execFile)('node', command, { env }).catch(failure => failure);
+  const { code, stdout, stderr } = await runCommand(
+    ['places', 'import', file, ...options],
+    town.env,
+  );
   return `${code} ${stdout}${stderr}`.replace(file, 'FILE').trim();
 }
 
