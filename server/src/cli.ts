@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import { addAccountCommands } from './commands/account';
 import { addDataCommands } from './commands/data';
 import { addModeratorCommands } from './commands/moderator';
 import { addPlacesCommands } from './commands/places';
@@ -12,6 +13,7 @@ program
   .description('serve the API and the web app (the default)')
   .action(serve);
 addModeratorCommands(program);
+addAccountCommands(program);
 addPlacesCommands(program);
 addDataCommands(program);
 

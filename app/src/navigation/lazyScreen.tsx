@@ -2,6 +2,7 @@ import { Component, lazy, Suspense, type ComponentType, type ReactNode } from 'r
 import { EmptyState, Loading, Screen } from '../components';
 import { t } from '../libs/i18n';
 import { recoverFromCrash } from '../services/device.service';
+import { reportCrash } from '../services/signed-in/useCrashReports';
 import type { ScreenRoute } from './define';
 
 /** Keeps a screen that fails to load or draw from taking the app with it. */
@@ -10,6 +11,10 @@ class ScreenBoundary extends Component<{ children: ReactNode }, { failed: boolea
 
   static getDerivedStateFromError(): { failed: boolean } {
     return { failed: true };
+  }
+
+  override componentDidCatch(error: unknown): void {
+    reportCrash(error);
   }
 
   override render(): ReactNode {

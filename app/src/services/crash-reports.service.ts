@@ -1,6 +1,8 @@
 import { ApiError } from '@giveaway/core';
 import * as Sentry from '@sentry/react-native';
 
+const SCRIPT_FILE = /^[^\s?#]+\.(js|jsbundle|bundle)$/;
+
 /**
  * Builds the report anew from an allow-list. An error's message can quote a chat or a coordinate,
  * so only its type, its code and its place in the source are kept.
@@ -20,10 +22,10 @@ function withoutContent(event: Sentry.ErrorEvent, error: unknown): Sentry.ErrorE
         mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
         stacktrace: {
           frames: stacktrace?.frames
-            // A message of several lines can be mistaken for frames; real ones have a position.
-            ?.filter(frame => frame.colno !== undefined)
+            // The lines of a long message get mistaken for frames.
+            ?.filter(frame => SCRIPT_FILE.test(frame.filename ?? ''))
             .map(({ filename, function: caller, lineno, colno, in_app }) => ({
-              filename: filename?.replace(/[?#].*/, ''),
+              filename,
               function: caller,
               lineno,
               colno,

@@ -14,6 +14,13 @@ jest.mock('@dr.pogodin/react-native-fs', () => {
     writeFile: (path, content, encoding = 'utf8') => fs.writeFile(path, content, encoding),
     copyFile: (from, to) => fs.copyFile(pathOf(from), to),
     stat: path => fs.stat(path),
+    downloadFile: ({ fromUrl, toFile, headers }) => ({
+      promise: fetch(fromUrl, { headers }).then(async response => {
+        await fs.mkdir(`${root}/caches`, { recursive: true });
+        await fs.writeFile(toFile, Buffer.from(await response.arrayBuffer()));
+        return { statusCode: response.status };
+      }),
+    }),
     unlink: path => fs.rm(pathOf(path), { recursive: true }),
   };
 });

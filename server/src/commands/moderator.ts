@@ -1,24 +1,7 @@
-import { emailAddress } from '@giveaway/core';
 import type { Command } from 'commander';
 import type { UserRow } from '../db/tables/accounts';
-import type { Context } from '../platform/context';
+import { accountByEmail } from './account';
 import { withContext } from './with-context';
-
-export async function accountByEmail(ctx: Context, typed: string): Promise<UserRow> {
-  const email = emailAddress.safeParse(typed).data;
-  if (!email) throw new Error(`"${typed}" is not an e-mail address.`);
-  const user = await ctx.db
-    .selectFrom('users')
-    .selectAll()
-    .where('email', '=', email)
-    .executeTakeFirst();
-  if (!user) {
-    throw new Error(
-      `No account has the address ${email}. It exists after the first sign-in; also check DATA_DIR and DATABASE_URL.`,
-    );
-  }
-  return user;
-}
 
 function setRole(typed: string, role: UserRow['role']): Promise<void> {
   return withContext(async ctx => {

@@ -1,7 +1,16 @@
 import { sql } from 'kysely';
-import type { Database } from './database';
+import type { Database, Tables } from './database';
 
 /** SQLite's log keeps earlier versions of erased rows until it is emptied. PostgreSQL vacuums. */
 export async function scrubErasedRows({ db, engine }: Database): Promise<void> {
   if (engine === 'sqlite') await sql`pragma wal_checkpoint(truncate)`.execute(db);
+}
+
+/** As a transaction's first statement, it waits out the table's writers and keeps new ones away. */
+export async function excludeWriters(
+  { db, engine }: Pick<Database, 'db' | 'engine'>,
+  table: keyof Tables,
+): Promise<void> {
+  if (engine === 'postgres')
+    await sql`lock table ${sql.table(table)} in exclusive mode`.execute(db);
 }

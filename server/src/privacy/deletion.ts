@@ -11,11 +11,15 @@ import { signal } from '../platform/signal';
 import type { Tx } from '../platform/transaction';
 import { accountDeleted } from '../safety/events';
 import { rememberFormerAccount, succeedFormerAccounts } from '../safety/former-accounts';
+import { scheduleForgetWords } from './forget-words';
 import { belongsTo, type Erase, type Holding } from './holding';
 import { HOLDINGS } from './holdings';
 
 /** Job. It does nothing to an account that is not deleted. */
 export const purge = signal<{ userId: string }>('account.purge');
+
+/** Job, from the operator's command. */
+export const deletionOrdered = signal<{ userId: string }>('account.deletionOrdered');
 
 /** At once; again for requests that were still under way; and when open cases run out of time. */
 const PURGE_DELAYS_MS = [0, HOUR_MS, SNAPSHOT_LIFE_MS];
@@ -72,6 +76,7 @@ export async function purgeAccount(ctx: Context, userId: string): Promise<void> 
     do await nextTurn();
     while ((await ctx.transact(tx => erase(tx, userId))) === 'more');
   }
+  await ctx.transact(scheduleForgetWords);
   await erasePhotos(ctx, userId);
   await scrubErasedRows(ctx.database);
 }

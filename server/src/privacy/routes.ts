@@ -3,9 +3,10 @@ import { userCreated } from '../accounts/sessions';
 import type { Api } from '../http/api';
 import { SESSION_COOKIE } from '../http/viewer';
 import { caseClosed } from '../moderation/verdicts';
-import { deleteAccount, purge, purgeAccount, rejoin } from './deletion';
+import { deleteAccount, deletionOrdered, purge, purgeAccount, rejoin } from './deletion';
 import { exportAccount } from './export';
 import { countHandovers } from './figures';
+import { forgetUnusedWords, forgetWords } from './forget-words';
 import { sentryDsn } from './sentry';
 
 export function registerPrivacy({ ctx, route }: Api): void {
@@ -28,5 +29,9 @@ export function registerPrivacy({ ctx, route }: Api): void {
 
   ctx.events.on(userCreated, ({ userId, email }, tx) => rejoin(ctx, tx, userId, email));
   ctx.events.on(caseClosed, ({ subjectId }, tx) => tx.enqueue(purge, { userId: subjectId }));
+  ctx.jobs.handle(deletionOrdered, ({ userId }) =>
+    ctx.transact(tx => deleteAccount(ctx, tx, userId)),
+  );
+  ctx.jobs.handle(forgetWords, () => forgetUnusedWords(ctx));
   ctx.jobs.handle(purge, ({ userId }) => purgeAccount(ctx, userId));
 }

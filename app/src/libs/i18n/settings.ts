@@ -38,7 +38,7 @@ export const settings = defineTexts(
         'Your profile and posts disappear at once. Reservations, swaps and loans that haven’t started are cancelled.',
       erased:
         'Your name, e-mail address, photos and the text of your messages are erased. Others see “Deleted user”.',
-      kept: 'Only a keyed hash of your address stays, so that rejoining escapes no suspension or block.',
+      kept: 'Only a scrambled fingerprint of your e-mail address stays, so that rejoining escapes no suspension or block.',
       question: 'Delete your account for good?',
       confirm: 'Delete my account',
       done: 'Your account was deleted',

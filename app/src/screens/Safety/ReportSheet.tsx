@@ -1,6 +1,8 @@
 import { newReportSchema, type ReportReason, type ReportTarget } from '@giveaway/core';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { Modal } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   Button,
   Column,
@@ -49,58 +51,69 @@ export default function ReportSheet({ onClosed, ...target }: ReportSheetProps): 
     if (!wouldLoseText || (await confirm(question))) onClosed();
   }
 
+  // The library's own modal takes no label, which screen readers need.
   return (
-    <ActionSheet
-      ref={sheet}
-      onClose={onClosed}
-      closeOnTouchBackdrop={!wouldLoseText}
-      closeOnPressBack={!wouldLoseText}
-      containerStyle={styles.sheet}
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={close}
     >
-      {report.isSuccess ? (
-        <SheetContent
-          title={title}
+      <GestureHandlerRootView>
+        <ActionSheet
+          ref={sheet}
+          isModal={false}
           onClose={onClosed}
-          footer={<Button label={t('common.done')} onPress={onClosed} />}
+          closeOnTouchBackdrop={!wouldLoseText}
+          containerStyle={styles.sheet}
         >
-          <Column role="status">
-            <EmptyState
-              icon="shield-check-outline"
-              title={t('safety.sentTitle')}
-              hint={t('safety.sentHint')}
-            />
-          </Column>
-        </SheetContent>
-      ) : (
-        <SheetContent
-          title={title}
-          onClose={close}
-          footer={
-            <>
-              <InlineError error={form.error} />
-              <Button
-                label={t('safety.send')}
-                busy={form.busy}
-                onPress={form.submit(body => report.mutateAsync({ body }))}
+          {report.isSuccess ? (
+            <SheetContent
+              title={title}
+              onClose={onClosed}
+              footer={<Button label={t('common.done')} onPress={onClosed} />}
+            >
+              <Column role="status">
+                <EmptyState
+                  icon="shield-check-outline"
+                  title={t('safety.sentTitle')}
+                  hint={t('safety.sentHint')}
+                />
+              </Column>
+            </SheetContent>
+          ) : (
+            <SheetContent
+              title={title}
+              onClose={close}
+              footer={
+                <>
+                  <InlineError error={form.error} />
+                  <Button
+                    label={t('safety.send')}
+                    busy={form.busy}
+                    onPress={form.submit(body => report.mutateAsync({ body }))}
+                  />
+                </>
+              }
+            >
+              <ReasonChoice
+                label={t('safety.reason')}
+                value={form.values.reason}
+                onChange={reason => form.set({ reason })}
+                error={form.errorOf('reason')}
               />
-            </>
-          }
-        >
-          <ReasonChoice
-            label={t('safety.reason')}
-            value={form.values.reason}
-            onChange={reason => form.set({ reason })}
-            error={form.errorOf('reason')}
-          />
-          <TextField
-            label={t('safety.details')}
-            hint={t('safety.detailsHint')}
-            multiline
-            {...form.field('text')}
-          />
-        </SheetContent>
-      )}
-    </ActionSheet>
+              <TextField
+                label={t('safety.details')}
+                hint={t('safety.detailsHint')}
+                multiline
+                {...form.field('text')}
+              />
+            </SheetContent>
+          )}
+        </ActionSheet>
+      </GestureHandlerRootView>
+    </Modal>
   );
 }
 

@@ -6,6 +6,7 @@ import { useT } from '../../libs/i18n';
 import { openPage } from '../../services/pages.service';
 import { useMe } from '../../stores/session.store';
 import { useSettings } from '../../stores/settings.store';
+import { PermissionBanner } from '../Inbox/PermissionBanner';
 import { AccountActions } from './AccountActions';
 import { ChoiceSetting } from './ChoiceSetting';
 import { NotificationSwitch } from './NotificationSwitch';
@@ -31,6 +32,7 @@ export default function SettingsScreen(): ReactElement {
         />
       </Section>
       <Section title={t('settings.notifications')}>
+        <PermissionBanner />
         <NotificationSwitch pref="chat" icon="chat-outline" />
         <NotificationSwitch pref="alerts" icon="bell-ring-outline" />
         <NotificationSwitch pref="groups" icon="account-group-outline" />
