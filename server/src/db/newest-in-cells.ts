@@ -1,5 +1,5 @@
-import type { Category, PostType } from '@giveaway/core';
-import { sql } from 'kysely';
+import type { Bounds, Category, PostType } from '@giveaway/core';
+import { sql, type RawBuilder } from 'kysely';
 import type { Engine } from './columns';
 import type { Db } from './database';
 
@@ -13,6 +13,8 @@ export interface CellScan {
   count: number;
   type?: PostType;
   category?: Category;
+  /** Skips posts outside a box that does not cross ±180°. They are read, but not counted. */
+  box?: Bounds;
 }
 
 export interface LocatedPost {
@@ -20,6 +22,9 @@ export interface LocatedPost {
   lat: number;
   lng: number;
 }
+
+const inBox = ({ south, west, north, east }: Bounds): RawBuilder<unknown> =>
+  sql`and "approxLat" between ${south} and ${north} and "approxLng" between ${west} and ${east}`;
 
 /** The newest listed posts in some cells, from the index alone, at a cost that `count` bounds. */
 export async function newestInCells(
@@ -30,7 +35,8 @@ export async function newestInCells(
   const cell = sql.ref(scan.column);
   const rest = sql`and listed = 1 and seq < ${scan.before}
     ${scan.type ? sql`and type = ${scan.type}` : sql``}
-    ${scan.category ? sql`and category = ${scan.category}` : sql``}`;
+    ${scan.category ? sql`and category = ${scan.category}` : sql``}
+    ${scan.box ? inBox(scan.box) : sql``}`;
 
   // SQLite stops reading a cell once its posts are too old to make the page. PostgreSQL needs a
   // limit per cell, and "cell, seq" as the order, or it walks the whole primary key in the country.

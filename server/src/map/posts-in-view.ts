@@ -17,7 +17,7 @@ import { photoKeysOf, type Onlooker } from '../posts/queries';
 import { postListedFor } from '../visibility/posts';
 
 /** How many index entries each round reads. What lies beyond the last is left to the next page. */
-const SCANS = [512, 1024, 2048, 2048, 2048];
+const SCANS = [256, 1024, 2048, 2048, 2048];
 
 type SeenPost = MapPost & { seq: number };
 
@@ -60,10 +60,12 @@ export async function postsInView(
   const reach = Math.max(metresBetween(centre, southWest), metresBetween(centre, northEast));
   const column = cellColumnFor(reach / 1000);
   const cells = POST_GRIDS[column].cellsInBox(southWest, northEast);
+  // A few streets are a sliver of their cells, and cells this small hold few enough to read whole.
+  const box = column === 'smallCell' && bounds.west <= bounds.east ? bounds : undefined;
 
   const posts: SeenPost[] = [];
   for (const count of SCANS) {
-    const located = await newestInCells(scope, { column, cells, before, count });
+    const located = await newestInCells(scope, { column, cells, before, count, box });
     const candidates = located.filter(post => contains(bounds, post)).map(post => post.seq);
     while (candidates.length > 0 && posts.length <= MAP_PAGE_SIZE) {
       posts.push(...(await visibleOf(scope, viewer, candidates.splice(0, MAP_PAGE_SIZE + 1))));
