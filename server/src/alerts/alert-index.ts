@@ -12,27 +12,26 @@ import type { PostRow } from '../db/tables/posts';
 import type { Scope } from '../platform/transaction';
 import { approxPointOf } from '../posts/place';
 import { hashTerm, piecesOf } from '../search/hashing';
-import { leadsOf, type Text } from '../search/matcher';
-import { centreOf, queryOf, type Criteria } from './criteria';
+import { leadsOf, readText, type Found } from '../search/matcher';
+import { answer, centreOf, queryOf, QUESTION, type Criteria } from './criteria';
 
 export type IndexedAlert = Criteria & Pick<AlertRow, 'seq'>;
 
 /** Cells are large, so that an alert's circle touches only one or two. */
 const GRID = new Grid(100_000);
 const LONGEST_PIECE = 8;
-/** Covers the rounding of both points to whole metres. */
-const SLACK_METRES = 2;
+const EARTH_RADIUS_MM = EARTH_RADIUS_M * 1000;
 
 const pieceTerm = (piece: string): string => `~${piece}`;
 const categoryTerm = (category: Category | null): string => `category:${category}`;
 
 /** In these coordinates, SQL can test a distance by plain arithmetic anywhere on Earth. */
 function inSpace({ lat, lng }: Point): { x: number; y: number; z: number } {
-  const fromAxis = EARTH_RADIUS_M * Math.cos(lat * RADIANS_PER_DEGREE);
+  const fromAxis = EARTH_RADIUS_MM * Math.cos(lat * RADIANS_PER_DEGREE);
   return {
     x: Math.round(fromAxis * Math.cos(lng * RADIANS_PER_DEGREE)),
     y: Math.round(fromAxis * Math.sin(lng * RADIANS_PER_DEGREE)),
-    z: Math.round(EARTH_RADIUS_M * Math.sin(lat * RADIANS_PER_DEGREE)),
+    z: Math.round(EARTH_RADIUS_MM * Math.sin(lat * RADIANS_PER_DEGREE)),
   };
 }
 
@@ -46,17 +45,17 @@ function termsOf(alert: Criteria): number[] {
   return [pieceTerm(piece), ...(leadsOf(keyword)[0] ?? [])].map(hashTerm);
 }
 
-function cellsOf(alert: Criteria): number[] {
-  return GRID.cellsAround(centreOf(alert), alert.radiusKm * 1000);
-}
-
 export async function indexAlerts(scope: Scope, alerts: IndexedAlert[]): Promise<void> {
   const rows = alerts.flatMap(alert => {
-    const circle = { ...inSpace(centreOf(alert)), metres: alert.radiusKm * 1000 + SLACK_METRES };
-    const cells = cellsOf(alert);
-    return termsOf(alert).flatMap(term =>
-      cells.map(cell => ({ term, cell, alertSeq: alert.seq, ...circle })),
-    );
+    const metres = alert.radiusKm * 1000;
+    const entry = {
+      question: hashTerm(JSON.stringify(QUESTION.map(column => alert[column]))),
+      alertSeq: alert.seq,
+      ...inSpace(centreOf(alert)),
+      reach: Math.round(2 * EARTH_RADIUS_MM * Math.sin(metres / EARTH_RADIUS_M / 2)),
+    };
+    const cells = GRID.cellsAround(centreOf(alert), metres);
+    return termsOf(alert).flatMap(term => cells.map(cell => ({ term, cell, ...entry })));
   });
   await addRows(
     scope,
@@ -69,12 +68,12 @@ export async function unindexAlert({ db }: Scope, alertSeq: number): Promise<voi
   await db.deleteFrom('alertTerms').where('alertSeq', '=', alertSeq).execute();
 }
 
-/** The `seq` of every enabled alert that may match the post. */
-export async function alertsThatMayMatch(
+/** Every enabled alert that matches the post, by its `seq`, whoever owns it. */
+export async function matchingAlerts(
   { db, engine }: Scope,
   post: PostRow,
-  text: Text,
-): Promise<number[]> {
+): Promise<Map<number, Found>> {
+  const text = readText(post.title, post.description);
   const pieces = text.tokens.flatMap(token => piecesOf(token.folded, LONGEST_PIECE));
   const terms = new Set([
     categoryTerm(post.category),
@@ -83,15 +82,26 @@ export async function alertsThatMayMatch(
   ]);
   const point = approxPointOf(post);
   const { x, y, z } = inSpace(point);
-  const rows = await db
+  const inReach = db
     .selectFrom('alertTerms')
-    .select('alertSeq')
-    .distinct()
+    .select(row => row.fn.min('alertSeq').as('firstSeq'))
+    .select(sql<string>`string_agg(cast("alertSeq" as text), ',')`.as('seqs'))
     .where(isAmong(engine, sql`term`, [...terms].map(hashTerm)))
     .where('cell', '=', GRID.cellOf(point))
     .where(
-      sql<boolean>`(x - ${x}) * (x - ${x}) + (y - ${y}) * (y - ${y}) + (z - ${z}) * (z - ${z}) <= metres * metres`,
+      sql<boolean>`(x - ${x}) * (x - ${x}) + (y - ${y}) * (y - ${y}) + (z - ${z}) * (z - ${z}) <= reach * reach`,
     )
+    .groupBy('question');
+  const questions = await db
+    .selectFrom(inReach.as('asked'))
+    .innerJoin('alerts', 'alerts.seq', 'asked.firstSeq')
+    .select(['asked.seqs', ...QUESTION])
     .execute();
-  return rows.map(row => row.alertSeq);
+
+  const matching = new Map<number, Found>();
+  for (const question of questions) {
+    const found = answer(question, post, text);
+    if (found) for (const seq of question.seqs.split(',')) matching.set(Number(seq), found);
+  }
+  return matching;
 }

@@ -1,65 +1,71 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { DAY_MS, LIMITS } from '@giveaway/core';
 import { sql } from 'kysely';
 import { isAmong } from '../db/index-tables';
 import type { PostRow } from '../db/tables/posts';
 import { notify } from '../notifications/notify';
 import type { Context } from '../platform/context';
-import type { Scope, Tx } from '../platform/transaction';
-import { match, readText, type Found, type Query } from '../search/matcher';
+import type { Tx } from '../platform/transaction';
+import { readText, type Found } from '../search/matcher';
 import { isActiveUser } from '../visibility/people';
 import { postListedFor } from '../visibility/posts';
-import { alertsThatMayMatch } from './alert-index';
-import { alertIsWatching, CRITERIA, isInScope, queryOf } from './criteria';
+import { matchingAlerts } from './alert-index';
+import { alertIsWatching, answer, CRITERIA, reaches } from './criteria';
 import { recordHits, type Hit } from './record';
 
 /** Alerts per transaction: the first people hear at once, and other requests get their turn. */
 const BATCH = 100;
 
-/** The hits of all enabled alerts on a post, whoever owns them. */
-export async function findHits(scope: Scope, post: PostRow): Promise<Hit[]> {
-  const text = readText(post.title, post.description);
-  const alerts = await scope.db
-    .selectFrom('alerts')
-    .select(['seq', 'userId', ...CRITERIA])
-    .where(isAmong(scope.engine, sql`seq`, await alertsThatMayMatch(scope, post, text)))
-    .execute();
-  const verdicts = new Map<Query, Found | null>();
-  return alerts.flatMap(alert => {
-    const query = queryOf(alert);
-    if (!verdicts.has(query)) verdicts.set(query, match(query, text));
-    const found = verdicts.get(query);
-    if (!found || !isInScope(alert, post)) return [];
-    return { ...found, postSeq: post.seq, userId: alert.userId, alertSeq: alert.seq };
-  });
+/** `isNews` is false for a post that is older than the alert. */
+type DatedHit = Hit & { isNews: boolean };
+
+/** What is left to announce of a post. */
+interface Announcement {
+  post: PostRow;
+  /** By the alert's `seq`. */
+  pending: Map<number, Found>;
+  matchedAt: number;
 }
 
-/** The hits whose alert is on and whose owner may see the post, as of this transaction. */
-async function stillValid(
+/** The hits of these alerts' owners, if the alert is on and they may see the post just now. */
+async function validHits(
   tx: Tx,
-  post: PostRow,
-  hits: Hit[],
-): Promise<(Hit & { isNews: boolean })[]> {
+  { post, pending, matchedAt }: Announcement,
+  alertSeqs: number[],
+): Promise<DatedHit[]> {
   const seeker = sql.ref<string>('alerts.userId');
+  const owners = tx.db
+    .selectFrom('alerts')
+    .select('userId')
+    .where(isAmong(tx.engine, sql`seq`, alertSeqs));
+  // A person's alerts go together, so that the one push is stamped on all of them.
+  const theirs = await tx.db
+    .selectFrom('alerts')
+    .select('seq')
+    .where('userId', 'in', owners)
+    .execute();
   const alerts = await tx.db
     .selectFrom(['posts', 'alerts'])
-    .select(['alerts.seq', 'alerts.watchingSince'])
+    .select(['alerts.seq', 'alerts.userId', 'alerts.watchingSince'])
     .where('posts.seq', '=', post.seq)
     .where(
       isAmong(
         tx.engine,
         sql`alerts.seq`,
-        hits.map(hit => hit.alertSeq),
+        theirs.map(alert => alert.seq).filter(seq => pending.has(seq)),
       ),
     )
     .where('alerts.userId', '<>', post.ownerId)
+    // An alert that changed since then has listed the post by itself, if it still matches.
+    .where('alerts.watchingSince', '<=', matchedAt)
     .where(alertIsWatching(tx.now()))
     .where(isActiveUser(seeker))
     .where(postListedFor(seeker, tx.now()))
     .execute();
-  const since = new Map(alerts.map(alert => [alert.seq, alert.watchingSince]));
-  return hits.flatMap(hit => {
-    const watchingSince = since.get(hit.alertSeq);
-    return watchingSince === undefined ? [] : { ...hit, isNews: post.editedAt >= watchingSince };
+  return alerts.flatMap(({ seq, userId, watchingSince }) => {
+    const found = pending.get(seq);
+    const isNews = post.editedAt >= watchingSince;
+    return found ? { ...found, postSeq: post.seq, userId, alertSeq: seq, isNews } : [];
   });
 }
 
@@ -76,8 +82,7 @@ async function withPushesLeft(tx: Tx, userIds: string[]): Promise<string[]> {
   return userIds.filter(userId => !spent.some(row => row.userId === userId));
 }
 
-async function announce(tx: Tx, post: PostRow, found: Hit[]): Promise<void> {
-  const hits = await stillValid(tx, post, found);
+async function announce(tx: Tx, post: PostRow, hits: DatedHit[]): Promise<void> {
   await recordHits(tx, hits);
   const proper = hits.filter(hit => !hit.loose);
   if (proper.length === 0) return;
@@ -95,15 +100,15 @@ async function announce(tx: Tx, post: PostRow, found: Hit[]): Promise<void> {
     .execute();
   const newlyFound = proper.filter(hit => settled.some(row => row.userId === hit.userId));
   const due = new Set(newlyFound.filter(hit => hit.isNews).map(hit => hit.userId));
-  const told = await withPushesLeft(tx, [...due]);
-  for (const userId of told) {
-    await notify(tx, {
-      userId,
-      kind: 'alert',
-      actorId: post.ownerId,
-      postId: post.id,
-      onceKey: `alert:${post.id}`,
-    });
+  const told: string[] = [];
+  const notification = {
+    kind: 'alert',
+    actorId: post.ownerId,
+    postId: post.id,
+    onceKey: `alert:${post.id}`,
+  } as const;
+  for (const userId of await withPushesLeft(tx, [...due])) {
+    if (await notify(tx, { ...notification, userId })) told.push(userId);
   }
 
   const stamp = (column: 'lastMatchAt' | 'lastNotifiedAt', stamped: Hit[]): Promise<unknown> =>
@@ -136,7 +141,7 @@ export async function dropLapsedReasons(tx: Tx, post: PostRow): Promise<void> {
     .select(['seq', ...CRITERIA])
     .where('postSeq', '=', post.seq)
     .execute();
-  const lapsed = alerts.filter(alert => !isInScope(alert, post) || !match(queryOf(alert), text));
+  const lapsed = alerts.filter(alert => !reaches(alert, post) || !answer(alert, post, text));
   await tx.db
     .deleteFrom('matchReasons')
     .where('postSeq', '=', post.seq)
@@ -158,15 +163,17 @@ export async function announcePost(ctx: Context, postSeq: number): Promise<void>
     .where('seq', '=', postSeq)
     .executeTakeFirst();
   if (!post?.listed) return;
-  // One person's alerts stay together, so that all of them are stamped with the one push.
-  const hits = (await findHits(ctx, post)).sort((one, other) =>
-    one.userId < other.userId ? -1 : 1,
-  );
-  while (hits.length > 0) {
-    const lastUser = hits[BATCH - 1]?.userId;
-    const count = lastUser ? hits.findLastIndex(hit => hit.userId === lastUser) + 1 : hits.length;
-    const batch = hits.splice(0, count);
-    await ctx.transact(tx => announce(tx, post, batch));
-    await new Promise(setImmediate);
+  const matchedAt = ctx.now();
+  const pending = await matchingAlerts(ctx, post);
+  const queue = [...pending.keys()];
+  while (queue.length > 0) {
+    const batch = queue.splice(0, BATCH);
+    const done = await ctx.transact(async tx => {
+      const hits = await validHits(tx, { post, pending, matchedAt }, batch);
+      await announce(tx, post, hits);
+      return hits;
+    });
+    for (const hit of done) pending.delete(hit.alertSeq);
+    await letOthersRun();
   }
 }

@@ -4,26 +4,20 @@ import { LRUCache } from 'lru-cache';
 import type { AlertRow } from '../db/tables/alerts';
 import type { PostRow } from '../db/tables/posts';
 import { approxPointOf } from '../posts/place';
-import { readQuery, type Query } from '../search/matcher';
+import { match, readQuery, type Found, type Query, type Text } from '../search/matcher';
 import type { Condition } from '../visibility/people';
 
+/** What an alert asks for. Many people ask the same, so a post is judged once per question. */
+export const QUESTION = ['keywords', 'exclude', 'similar', 'category', 'types'] as const;
+export type Question = Pick<AlertRow, (typeof QUESTION)[number]>;
+
 /** The columns that decide what an alert finds. */
-export const CRITERIA = [
-  'keywords',
-  'exclude',
-  'similar',
-  'category',
-  'types',
-  'radiusKm',
-  'centerLat',
-  'centerLng',
-] as const;
+export const CRITERIA = [...QUESTION, 'radiusKm', 'centerLat', 'centerLng'] as const;
 export type Criteria = Pick<AlertRow, (typeof CRITERIA)[number]>;
 
-const queries = new LRUCache<string, Query>({ max: 5000 });
+const queries = new LRUCache<string, Query>({ max: 2000 });
 
-/** Many people look for the same thing, and they share one query. */
-export function queryOf({ keywords, exclude, similar }: Criteria): Query {
+export function queryOf({ keywords, exclude, similar }: Question): Query {
   const key = `${similar}\n${keywords}\n${exclude}`;
   const query = queries.get(key) ?? readQuery(keywords, { exclude, similar: similar === 1 });
   queries.set(key, query);
@@ -34,17 +28,22 @@ export function centreOf(alert: Criteria): Point {
   return { lat: alert.centerLat, lng: alert.centerLng };
 }
 
-export function typesOf(alert: Criteria): PostType[] {
-  return JSON.parse(alert.types) as PostType[];
+export function typesOf(question: Question): PostType[] {
+  return JSON.parse(question.types) as PostType[];
 }
 
-/** Everything but the words: type, category, and the distance to the post's fuzzed point. */
-export function isInScope(alert: Criteria, post: PostRow): boolean {
+export function asksForKindOf(question: Question, post: PostRow): boolean {
   return (
-    typesOf(alert).includes(post.type) &&
-    (alert.category ?? post.category) === post.category &&
-    metresBetween(centreOf(alert), approxPointOf(post)) <= alert.radiusKm * 1000
+    typesOf(question).includes(post.type) && (question.category ?? post.category) === post.category
   );
+}
+
+export function answer(question: Question, post: PostRow, text: Text): Found | null {
+  return asksForKindOf(question, post) ? match(queryOf(question), text) : null;
+}
+
+export function reaches(alert: Criteria, post: PostRow): boolean {
+  return metresBetween(centreOf(alert), approxPointOf(post)) <= alert.radiusKm * 1000;
 }
 
 /** For the table "alerts": its Wanted post is done, deleted, hidden or expired. */

@@ -6,7 +6,7 @@ import { seqBefore } from '../platform/records';
 import { signal } from '../platform/signal';
 import type { Scope } from '../platform/transaction';
 import { findPosts } from '../search/search-posts';
-import { alertIsWatching, centreOf, CRITERIA, isInScope, queryOf } from './criteria';
+import { alertIsWatching, asksForKindOf, centreOf, CRITERIA, queryOf } from './criteria';
 import { recordHits, type Hit } from './record';
 
 /** Pages of existing posts to list. Beyond these, search is the better tool. */
@@ -46,7 +46,7 @@ async function existingHits(scope: Scope, alert: AlertRow, loose: boolean): Prom
           const fits =
             post.ownerId !== userId &&
             post.editedAt <= alert.watchingSince &&
-            isInScope(alert, post);
+            asksForKindOf(alert, post);
           if (fits)
             hits.set(post.seq, { ...found, postSeq: post.seq, userId, alertSeq: alert.seq });
           return fits;

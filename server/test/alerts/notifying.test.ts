@@ -100,6 +100,16 @@ it('notifies after a restart when the server went down between saving and notify
   expect(await pushes()).toEqual([post.id]);
 });
 
+it('lists matches but stamps no push while alert notifications are switched off', async () => {
+  const { seeker, giver, watch, pushes, matchTitles, alerts } = await openWithPair();
+  await watch({ keywords: 'bike' });
+  await seeker.call('updateMe', { body: { prefs: { alerts: false } } });
+  await giver.post({ title: 'Kids bike' });
+  expect(await pushes()).toEqual([]);
+  expect(await matchTitles()).toEqual(['Kids bike']);
+  expect(await alerts()).toMatchObject([{ lastNotifiedAt: null }]);
+});
+
 it('lists a loose match without a push, and pushes once an edit names the thing', async () => {
   const { giver, watch, pushes, matches } = await openWithPair();
   await watch({ keywords: 'table' });

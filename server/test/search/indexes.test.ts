@@ -2,8 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { keywordRefusal, metresBetween, travel } from '@giveaway/core';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { indexAlerts } from '../../src/alerts/alert-index';
-import { findHits } from '../../src/alerts/announce';
+import { indexAlerts, matchingAlerts } from '../../src/alerts/alert-index';
 import { postChanged } from '../../src/posts/lifecycle';
 import { approxPointOf, placeColumns } from '../../src/posts/place';
 import { match, readQuery, readText } from '../../src/search/matcher';
@@ -149,8 +148,8 @@ it.each([TOWN_CENTRE, DATE_LINE])(
       const near = alerts.filter(alert =>
         isWithin({ lat: alert.centerLat, lng: alert.centerLng }, alert.radiusKm, post),
       );
-      const seqs = chosen => chosen.map(alert => alert.seq ?? alert.alertSeq).sort();
-      const found = seqs(await findHits(town.ctx, post));
+      const seqs = chosen => chosen.map(alert => alert.seq).sort();
+      const found = [...(await matchingAlerts(town.ctx, post)).keys()].sort();
       expect(found).toEqual(seqs(near.filter(alert => match(queries.get(alert), post.text))));
       const plain = near.filter(alert =>
         specFinds(alert.keywords, `${post.title}\n${post.description}`),

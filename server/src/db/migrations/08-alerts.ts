@@ -26,8 +26,8 @@ export async function createAlerts(migrating: Migrating): Promise<void> {
   await indexTable(
     migrating,
     'alertTerms',
-    ['term', 'cell', 'alertSeq'],
-    ['x', 'y', 'z', 'metres'],
+    ['term', 'cell', 'question', 'alertSeq'],
+    ['x', 'y', 'z', 'reach'],
   ).execute();
 
   await schema.createIndex('alertTerms_alert').on('alertTerms').column('alertSeq').execute();

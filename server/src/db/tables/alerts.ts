@@ -28,15 +28,18 @@ export type AlertRow = Selectable<AlertsTable>;
 
 export interface AlertTables {
   alerts: AlertsTable;
-  /** Enabled alerts by term and area. `x`, `y` and `z` are metres from the Earth's centre. */
+  /** Enabled alerts by term and area. */
   alertTerms: {
     term: number;
     cell: number;
+    /** A hash that is the same for all alerts that ask the same, wherever they are. */
+    question: number;
     alertSeq: number;
+    /** The centre, in millimetres from the Earth's, and the radius as a straight line. */
     x: number;
     y: number;
     z: number;
-    metres: number;
+    reach: number;
   };
   /** One row per person and post. It outlives the alerts, so that nothing is announced twice. */
   matches: {
