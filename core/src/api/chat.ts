@@ -97,6 +97,8 @@ export const conversationSchema = z.object({
   closed: z.boolean(),
   /** Set in the first conversation of these two people. */
   safetyBanner: z.boolean(),
+  /** I may rate the partner for this post, and have not done so. */
+  ratingDue: z.boolean(),
 });
 export type Conversation = z.infer<typeof conversationSchema>;
 

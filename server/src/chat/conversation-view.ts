@@ -1,5 +1,5 @@
 import type { Conversation, Page } from '@giveaway/core';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { loadPeople } from '../accounts/person';
 import { found, isoTimeOrNull, PAGE_PROBE, seqBefore, toPage } from '../platform/records';
 import type { Scope } from '../platform/transaction';
@@ -13,6 +13,12 @@ const wroteEarlier = sql`exists (select 1 from conversations as other
   where other."ownerId" in (conversations."ownerId", conversations."visitorId")
     and other."visitorId" in (conversations."ownerId", conversations."visitorId")
     and other."askedSeq" < coalesce(conversations."askedSeq", other."askedSeq" + 1))`;
+
+function awaitsRatingBy(viewerId: string): RawBuilder<string | null> {
+  return sql`(select "partnerId" from handovers where "userId" = ${viewerId} and "postId" = posts.id
+    and not exists (select 1 from ratings where "raterId" = ${viewerId} and "postId" = posts.id)
+    order by handovers.seq desc limit 1)`;
+}
 
 /** The viewer's own conversations among `ids`, in that order. */
 async function loadConversations(
@@ -44,6 +50,7 @@ async function loadConversations(
       sql`${postVisibleTo(viewerId, scope.now())}`.as('visible'),
       sql`${takesMessages}`.as('open'),
       wroteEarlier.as('acquainted'),
+awaitsRatingBy(viewerId).as('unratedId'),
     ])
     .where('conversations.id', 'in', ids)
     .execute();
@@ -89,6 +96,7 @@ async function loadConversations(
       partnerReadPosition: row.open ? (row.readPosition ?? 0) : 0,
       closed: !row.open,
       safetyBanner: !row.acquainted,
+ratingDue: row.unratedId === partner.id && !partner.deleted,
     };
   });
 }

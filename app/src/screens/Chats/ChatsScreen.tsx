@@ -1,7 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Screen } from '../../components';
+import { EmptyState, PagedList, Screen } from '../../components';
 import { useT } from '../../libs/i18n';
+import { useApiList } from '../../services/api';
+import { ChatRow } from './ChatRow';
 
 export default function ChatsScreen(): ReactElement {
-  return <Screen title={useT()('common.tabs.Chats')}>{null}</Screen>;
+  const t = useT();
+  const { navigate } = useNavigation();
+  const chats = useApiList('conversations');
+  return (
+    <Screen title={t('common.tabs.Chats')} offlineText={t('chat.offline')}>
+      <PagedList
+        list={chats}
+        renderItem={conversation => <ChatRow conversation={conversation} />}
+        empty={
+          <EmptyState
+            icon="chat-outline"
+            title={t('chat.emptyTitle')}
+            hint={t('chat.emptyHint')}
+            action={{
+              label: t('chat.browse'),
+              onPress: () => navigate('Tabs', { screen: 'Home' }),
+            }}
+          />
+        }
+      />
+    </Screen>
+  );
 }

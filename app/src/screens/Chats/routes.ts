@@ -4,4 +4,6 @@ export type ChatsParams = {
   Chat: { conversationId: string };
 };
 
-export const chatsRoutes: FeatureRoutes<ChatsParams> = {};
+export const chatsRoutes: FeatureRoutes<ChatsParams> = {
+  Chat: { path: 'chats/:conversationId', load: () => import('./ChatScreen') },
+};

@@ -1,3 +1,5 @@
+import { useApiQuery } from '../../services/api';
+
 export function useUnreadChats(): number {
-  return 0;
+  return useApiQuery('unreadMessages').data?.count ?? 0;
 }

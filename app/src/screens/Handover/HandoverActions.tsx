@@ -1,5 +1,127 @@
-import type { Post } from '@giveaway/core';
+import type { Handover, Post } from '@giveaway/core';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { Banner, Button, Text } from '../../components';
+import { formatDateTime } from '../../libs/format';
+import { useT } from '../../libs/i18n';
+import { useMe } from '../../stores/session.store';
+import { ButtonRow } from './ButtonRow';
+import { CollectedCheck } from './CollectedCheck';
+import { ContactButton } from './ContactButton';
+import { HandoverSheet } from './HandoverSheet';
+import { RatePrompt } from './RatePrompt';
+import { canHandOver, finishLabel, useEndReservation, useHandover } from './useHandover';
 
-export function HandoverActions(_props: { post: Post }): null {
-  return null;
+interface ActionsProps {
+  post: Post;
+  /** Absent while it loads, and offline. */
+  handover?: Handover;
+}
+
+function Reservation({ post, title }: { post: Post; title: string }): ReactElement {
+  const t = useT();
+  const time = post.pickupAt && formatDateTime(post.pickupAt);
+  const text = time ? t('handover.pickupAt', { time }) : t('handover.noPickupYet');
+  return <Banner icon="bookmark-check-outline" title={title} text={text} />;
+}
+
+function VisitorActions({ post, handover }: ActionsProps): ReactElement {
+  const t = useT();
+  const { navigate } = useNavigation();
+  const withdraw = useEndReservation(post, 'withdraw');
+  const isChosen = post.reservedForId !== null;
+  const conversationId = handover?.conversationId;
+  const chat = conversationId && {
+    icon: 'chat-outline' as const,
+    label: t('handover.openChat'),
+    onPress: () => navigate('Chat', { conversationId }),
+  };
+
+  if (post.status === 'reserved' && isChosen) {
+    return (
+      <>
+        <Reservation post={post} title={t('handover.reservedForYou')} />
+        <ButtonRow buttons={[withdraw, !!chat && { ...chat, variant: 'primary' }]} />
+      </>
+    );
+  }
+  const isOpen = post.status === 'active';
+  return (
+    <>
+      {!isOpen && !isChosen && (
+        <Text role="status" variant="callout" center>
+          {t(post.status === 'done' ? 'handover.gone' : 'handover.taken')}
+        </Text>
+      )}
+      {chat ? (
+        <Button {...chat} variant={isOpen ? 'primary' : 'outline'} />
+      ) : (
+        isOpen && <ContactButton post={post} />
+      )}
+    </>
+  );
+}
+
+function OwnerActions({ post, handover }: ActionsProps): ReactElement {
+  const t = useT();
+  const { navigate } = useNavigation();
+  const [finishing, setFinishing] = useState(false);
+  const { replyCount = 0, chosen, conversationId } = handover ?? {};
+  const isReserved = post.status === 'reserved';
+  const finish = canHandOver(post) && { label: finishLabel(post), onPress: () => setFinishing(true) };
+  const replies = (replyCount > 0 || isReserved) && {
+    label: t('handover.replies.open', { count: replyCount }),
+    onPress: () => navigate('Replies', { postId: post.id }),
+  };
+  const chat = !!conversationId && {
+    label: t('handover.openChat'),
+    onPress: () => navigate('Chat', { conversationId }),
+  };
+
+  function steps(): ReactElement {
+    if (isReserved && handover?.askIfCollected)
+      return <CollectedCheck post={post} handover={handover} />;
+    if (isReserved) {
+      const title = chosen
+        ? t('handover.reservedFor', { name: chosen.displayName })
+        : t('handover.steps.reserved');
+      return (
+        <>
+          <Reservation post={post} title={title} />
+          {finish && <Button {...finish} />}
+        </>
+      );
+    }
+    return (
+      <>
+        {replies && <Button {...replies} variant={post.status === 'done' ? 'outline' : 'primary'} />}
+        {handover && !replies && post.status === 'active' && (
+          <Text variant="secondary" center>
+            {t('handover.replies.noneYet')}
+          </Text>
+        )}
+        {finish && <Button {...finish} small={!!replies} variant="outline" />}
+      </>
+    );
+  }
+
+  return (
+    <>
+      {steps()}
+      {isReserved && <ButtonRow buttons={[chat, replies]} />}
+      <HandoverSheet post={post} visible={finishing} onClose={() => setFinishing(false)} />
+    </>
+  );
+}
+
+/** The pinned main action of a post: the next step for whoever looks at it. */
+export function HandoverActions({ post }: { post: Post }): ReactElement {
+  const handover = useHandover(post);
+  const Actions = useMe().id === post.ownerId ? OwnerActions : VisitorActions;
+  return (
+    <>
+      <RatePrompt post={post} />
+      <Actions post={post} handover={handover} />
+    </>
+  );
 }

@@ -1,5 +1,50 @@
-import type { Post } from '@giveaway/core';
+import type { Post, PostStatus } from '@giveaway/core';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Column, Row, Text } from '../../components';
+import { useT } from '../../libs/i18n';
+import { makeStyles, radius } from '../../libs/theme';
 
-export function HandoverProgress(_props: { post: Post }): null {
-  return null;
+const OFFER_STEPS = ['available', 'reserved', 'handedOver'] as const;
+const STEPS = {
+  give: OFFER_STEPS,
+  swap: OFFER_STEPS,
+  wanted: ['open', 'agreed', 'found'],
+  repair: ['open', 'agreed', 'repaired'],
+} as const;
+const REACHED: Partial<Record<PostStatus, number>> = { active: 0, reserved: 1, done: 2 };
+
+export function HandoverProgress({ post }: { post: Post }): ReactElement | null {
+  const t = useT();
+  const styles = useStyles();
+  const reached = REACHED[post.status];
+  if (post.type === 'lend' || post.expired || reached === undefined) return null;
+  const labels = STEPS[post.type].map(step => t(`handover.steps.${step}`));
+  return (
+    <Row
+      accessible
+      role="progressbar"
+      aria-label={t('handover.steps.label')}
+      aria-valuemin={0}
+      aria-valuemax={labels.length}
+      aria-valuenow={reached + 1}
+      aria-valuetext={labels[reached]}
+      style={styles.steps}
+    >
+      {labels.map((label, index) => (
+        <Column key={label} grow gap="xs">
+          <View style={[styles.bar, index <= reached && styles.filled]} />
+          <Text variant={index === reached ? 'badge' : 'caption'} color={index === reached ? 'accent' : 'muted'}>
+            {label}
+          </Text>
+        </Column>
+      ))}
+    </Row>
+  );
 }
+
+const useStyles = makeStyles(colors => ({
+  steps: { alignItems: 'flex-start' },
+  bar: { height: 6, borderRadius: radius.pill, backgroundColor: colors.soft },
+  filled: { backgroundColor: colors.accentFill },
+}));

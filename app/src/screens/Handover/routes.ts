@@ -5,4 +5,7 @@ export type HandoverParams = {
   Rate: { postId: string };
 };
 
-export const handoverRoutes: FeatureRoutes<HandoverParams> = {};
+export const handoverRoutes: FeatureRoutes<HandoverParams> = {
+  Replies: { path: 'posts/:postId/replies', load: () => import('./RepliesScreen') },
+  Rate: { path: 'posts/:postId/rate', load: () => import('./RateScreen') },
+};

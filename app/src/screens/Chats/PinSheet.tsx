@@ -1,0 +1,59 @@
+import type { Conversation, Point } from '@giveaway/core';
+import { useState, type ReactElement } from 'react';
+import { Button, ChoiceRow, Column, Sheet, Text } from '../../components';
+import { LocationPicker } from '../../components/map';
+import { useT } from '../../libs/i18n';
+import { useApiQuery } from '../../services/api';
+
+interface PinSheetProps {
+  conversation: Conversation;
+  onClose: () => void;
+  /** `true` stands for the post's own spot, which only the server knows. */
+  onSend: (pin: true | Point) => void;
+}
+
+export function PinSheet({ conversation, onClose, onSend }: PinSheetProps): ReactElement {
+  const name = conversation.partner.displayName;
+  const t = useT();
+  const { data: post } = useApiQuery('getPost', { params: { id: conversation.postId } });
+  const [pin, setPin] = useState<true | Point | null>(true);
+  const [missing, setMissing] = useState(false);
+
+  function send(): void {
+    if (!pin) return setMissing(true);
+    onClose();
+    onSend(pin);
+  }
+
+  return (
+    <Sheet
+      visible
+      title={t('chat.pin.question')}
+      onClose={onClose}
+      footer={<Button icon="map-marker-outline" label={t('chat.pin.send', { name })} onPress={send} />}
+    >
+      <Text variant="callout">{t('chat.pin.warning', { name })}</Text>
+      <Column role="radiogroup" aria-label={t('chat.kinds.pin')}>
+        <ChoiceRow
+          label={t('chat.pin.ofPost')}
+          hint={t('chat.pin.ofPostHint')}
+          selected={pin === true}
+          onPress={() => setPin(true)}
+        />
+        <ChoiceRow
+          label={t('chat.pin.other')}
+          selected={pin !== true}
+          onPress={() => setPin(chosen => (chosen === true ? null : chosen))}
+        />
+      </Column>
+      {pin !== true && (
+        <LocationPicker
+          value={pin}
+          onChange={setPin}
+          near={post && { lat: post.approxLat, lng: post.approxLng }}
+          error={missing && !pin ? t('chat.pin.missing') : undefined}
+        />
+      )}
+    </Sheet>
+  );
+}

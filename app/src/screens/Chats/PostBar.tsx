@@ -1,0 +1,54 @@
+import type { Conversation } from '@giveaway/core';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Column, Icon, PostThumb, Text, Touchable } from '../../components';
+import { formatDateTime } from '../../libs/format';
+import { useT } from '../../libs/i18n';
+import { makeStyles, readable, space } from '../../libs/theme';
+import { useApiQuery } from '../../services/api';
+import { ChatActions } from '../Handover/ChatActions';
+import { RateButton } from '../Handover/RatePrompt';
+import { standingOf } from './wording';
+
+/** What the chat is about, where that stands, and the next step. */
+export function PostBar({ conversation }: { conversation: Conversation }): ReactElement {
+  const { postId, post: about, partner, standing, closed, ratingDue } = conversation;
+  const t = useT();
+  const styles = useStyles();
+  const { navigate } = useNavigation();
+  const loaded = useApiQuery('getPost', { params: { id: postId } }, { enabled: about.visible });
+  const post = about.visible ? loaded.data : undefined;
+  const pickupAt = standing === 'chosen' && post?.pickupAt;
+  return (
+    <View style={styles.bar}>
+      <View style={styles.content}>
+        <Touchable
+          disabled={!about.visible}
+          onPress={() => navigate('PostDetail', { postId })}
+          style={styles.post}
+        >
+          <PostThumb post={post ?? { photoKeys: [] }} size={44} />
+          <Column grow>
+            <Text variant="cardTitle" numberOfLines={1}>
+              {about.title || t('chat.postGone')}
+            </Text>
+            <Text variant="secondary" color="accent" numberOfLines={2}>
+              {standingOf(conversation) ?? t(`common.types.${about.type}`)}
+              {!!pickupAt && ` · ${formatDateTime(pickupAt)}`}
+            </Text>
+          </Column>
+          {about.visible && <Icon name="chevron-right" color="muted" />}
+        </Touchable>
+        {post && !closed && <ChatActions post={post} conversation={conversation} />}
+        {ratingDue && <RateButton small postId={postId} ratee={partner} />}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  bar: { borderBottomWidth: 1, borderColor: colors.divider },
+  content: { ...readable, paddingHorizontal: space.lg, paddingVertical: space.sm, gap: space.sm },
+  post: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+}));

@@ -1,0 +1,55 @@
+import type { Conversation, Post } from '@giveaway/core';
+import { useState, type ReactElement } from 'react';
+import { useT } from '../../libs/i18n';
+import { ButtonRow } from './ButtonRow';
+import { CollectedCheck } from './CollectedCheck';
+import { HandoverSheet } from './HandoverSheet';
+import { ReserveSheet } from './ReserveSheet';
+import { canHandOver, finishLabel, useEndReservation, useHandover } from './useHandover';
+
+interface ChatActionsProps {
+  post: Post;
+  conversation: Conversation;
+}
+
+function OwnerSteps({ post, conversation: { partner, standing } }: ChatActionsProps): ReactElement {
+  const t = useT();
+  const handover = useHandover(post);
+  const [sheet, setSheet] = useState<'reserve' | 'finish'>();
+  const isChosen = standing === 'chosen';
+  const close = (): void => setSheet(undefined);
+  const reserve = {
+    label: isChosen
+      ? t('handover.reserve.change')
+      : t('handover.reserve.person', { name: partner.displayName }),
+    onPress: () => setSheet('reserve'),
+  };
+  const finish = { label: finishLabel(post), onPress: () => setSheet('finish') };
+  // Someone offering what I want is not waiting in a queue: all that is left is to get it.
+  const showsFinish = isChosen || post.type === 'wanted';
+  return (
+    <>
+      {isChosen && handover?.askIfCollected ? (
+        <CollectedCheck post={post} handover={handover} />
+      ) : (
+        <ButtonRow
+          buttons={[
+            (isChosen || !showsFinish) && reserve,
+            showsFinish && { ...finish, variant: 'primary' },
+          ]}
+        />
+      )}
+      {sheet === 'reserve' && <ReserveSheet post={post} person={partner} onClose={close} />}
+      <HandoverSheet post={post} visible={sheet === 'finish'} suggestedId={partner.id} onClose={close} />
+    </>
+  );
+}
+
+/** The next step of a handover, from inside a chat. */
+export function ChatActions({ post, conversation }: ChatActionsProps): ReactElement | null {
+  const withdraw = useEndReservation(post, 'withdraw');
+  if (!canHandOver(post)) return null;
+  if (post.ownerId !== conversation.partner.id)
+    return <OwnerSteps post={post} conversation={conversation} />;
+  return conversation.standing === 'chosen' ? <ButtonRow buttons={[withdraw]} /> : null;
+}

@@ -1,0 +1,90 @@
+import type { Post, Reply } from '@giveaway/core';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Avatar, Badge, Card, Column, Row, Text, Touchable } from '../../components';
+import { formatAge } from '../../libs/format';
+import { useT } from '../../libs/i18n';
+import { ButtonRow } from './ButtonRow';
+import { collectLabel } from './pickupTimes';
+import { ratingLabel } from './Stars';
+import { canHandOver } from './useHandover';
+
+/** What the owner needs to know to choose someone. */
+export function ReplySummary({ reply }: { reply: Reply }): ReactElement {
+  const { user, state, recentNoShows, handovers, text } = reply;
+  const t = useT();
+  const collect = collectLabel(reply, new Date());
+  const isOpener = !!reply.collect && text === t(`chat.openers.${reply.collect}`);
+  return (
+    <Column gap="sm">
+      <Row gap="md">
+        <Avatar name={user.displayName} photoKey={user.avatarKey} size={44} />
+        <Column grow>
+          <Row>
+            <Text variant="button" numberOfLines={1} style={styles.name}>
+              {user.displayName}
+            </Text>
+            <Text variant="caption">{formatAge(reply.askedAt)}</Text>
+          </Row>
+          <Text variant="secondary">
+            {ratingLabel(user)} · {t('handover.handovers', { count: handovers })}
+          </Text>
+          {recentNoShows > 0 && (
+            <Text variant="secondary" color="error">
+              {t('handover.replies.noShows', { count: recentNoShows })}
+            </Text>
+          )}
+        </Column>
+      </Row>
+      {!!text && !isOpener && (
+        <Text variant="callout" numberOfLines={3}>
+          {text}
+        </Text>
+      )}
+      {state !== 'waiting' && (
+        <Badge label={t(`handover.replies.${state}`)} tone={state === 'chosen' ? 'accent' : 'strong'} />
+      )}
+      {state === 'waiting' && !!collect && <Badge icon="calendar-check-outline" label={collect} />}
+    </Column>
+  );
+}
+
+interface ReplyCardProps {
+  post: Post;
+  reply: Reply;
+  onReserve: () => void;
+}
+
+export function ReplyCard({ post, reply, onReserve }: ReplyCardProps): ReactElement {
+  const { user, conversationId, unreadCount, state } = reply;
+  const t = useT();
+  const { navigate } = useNavigation();
+  const name = user.displayName;
+  const chat = t('handover.replies.chat');
+  return (
+    <Card>
+      <Touchable onPress={() => navigate('PublicProfile', { userId: user.id })}>
+        <ReplySummary reply={reply} />
+      </Touchable>
+      <ButtonRow
+        buttons={[
+          {
+            label: unreadCount > 0 ? t('common.unread', { label: chat, count: unreadCount }) : chat,
+            accessibilityLabel: t('handover.replies.chatWith', { name }),
+            onPress: () => navigate('Chat', { conversationId }),
+          },
+          canHandOver(post) &&
+            state !== 'chosen' && {
+              label: t('handover.reserve.confirm'),
+              accessibilityLabel: t('handover.reserve.person', { name }),
+              variant: post.status === 'active' && state === 'waiting' ? 'primary' : 'outline',
+              onPress: onReserve,
+            },
+        ]}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ name: { flex: 1 } });
