@@ -1,5 +1,11 @@
 import { distanceLabel } from '@giveaway/core';
-import { differenceInMinutes, format, formatDistanceToNowStrict, parseISO } from 'date-fns';
+import {
+  differenceInCalendarDays,
+  differenceInMinutes,
+  format,
+  formatDistanceToNowStrict,
+  parseISO,
+} from 'date-fns';
 import { de } from 'date-fns/locale/de';
 import { enGB } from 'date-fns/locale/en-GB';
 import { currentLanguage, t } from './i18n';
@@ -14,6 +20,13 @@ function formatAs(pattern: string, iso: string): string {
 export const formatDate = (iso: string): string => formatAs('PP', iso);
 export const formatTime = (iso: string): string => formatAs('p', iso);
 export const formatDateTime = (iso: string): string => formatAs('EEE, PP, p', iso);
+
+/** A near day by its name, and any other by its date. */
+export function formatDay(iso: string): string {
+  const ahead = differenceInCalendarDays(parseISO(iso), new Date());
+  const near = (['yesterday', 'today', 'tomorrow'] as const)[ahead + 1];
+  return near ? t(`chat.days.${near}`) : formatAs(ahead > 0 && ahead < 7 ? 'EEEE' : 'EEE, PP', iso);
+}
 
 export function formatAge(iso: string): string {
   const date = parseISO(iso);

@@ -50,7 +50,7 @@ async function loadConversations(
       sql`${postVisibleTo(viewerId, scope.now())}`.as('visible'),
       sql`${takesMessages}`.as('open'),
       wroteEarlier.as('acquainted'),
-awaitsRatingBy(viewerId).as('unratedId'),
+      awaitsRatingBy(viewerId).as('unratedId'),
     ])
     .where('conversations.id', 'in', ids)
     .execute();
@@ -96,7 +96,7 @@ awaitsRatingBy(viewerId).as('unratedId'),
       partnerReadPosition: row.open ? (row.readPosition ?? 0) : 0,
       closed: !row.open,
       safetyBanner: !row.acquainted,
-ratingDue: row.unratedId === partner.id && !partner.deleted,
+      ratingDue: row.unratedId === partner.id && !partner.deleted,
     };
   });
 }

@@ -30,7 +30,11 @@ function OneChat({ id }: { id: string }): ReactElement {
       offlineText={t('chat.offline')}
       actions={
         chat?.partner.deleted === false && (
-          <IconButton icon="dots-horizontal" label={t('chat.menu')} onPress={() => setMenuOpen(true)} />
+          <IconButton
+            icon="dots-horizontal"
+            label={t('chat.menu')}
+            onPress={() => setMenuOpen(true)}
+          />
         )
       }
       footer={

@@ -64,9 +64,17 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
       )}
       <InlineError error={error} />
       <Row style={styles.row}>
-        <IconButton icon="camera-outline" label={t('chat.sendPhoto')} onPress={() => setSheet('photo')} />
+        <IconButton
+          icon="camera-outline"
+          label={t('chat.sendPhoto')}
+          onPress={() => setSheet('photo')}
+        />
         {isOwner && post.visible && !text && (
-          <IconButton icon="map-marker-outline" label={t('chat.pin.open')} onPress={() => setSheet('pin')} />
+          <IconButton
+            icon="map-marker-outline"
+            label={t('chat.pin.open')}
+            onPress={() => setSheet('pin')}
+          />
         )}
         <TextInput
           multiline

@@ -30,7 +30,9 @@ export function PinSheet({ conversation, onClose, onSend }: PinSheetProps): Reac
       visible
       title={t('chat.pin.question')}
       onClose={onClose}
-      footer={<Button icon="map-marker-outline" label={t('chat.pin.send', { name })} onPress={send} />}
+      footer={
+        <Button icon="map-marker-outline" label={t('chat.pin.send', { name })} onPress={send} />
+      }
     >
       <Text variant="callout">{t('chat.pin.warning', { name })}</Text>
       <Column role="radiogroup" aria-label={t('chat.kinds.pin')}>

@@ -8,7 +8,11 @@ export function SafetyBanner(): ReactElement {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Banner icon="shield-check-outline" title={t('chat.safety.title')} text={t('chat.safety.text')}>
+      <Banner
+        icon="shield-check-outline"
+        title={t('chat.safety.title')}
+        text={t('chat.safety.text')}
+      >
         <Button small variant="text" label={t('chat.safety.more')} onPress={() => setOpen(true)} />
       </Banner>
       <Sheet visible={open} title={t('chat.safety.more')} onClose={() => setOpen(false)}>

@@ -1,8 +1,8 @@
 import type { Conversation, Message } from '@giveaway/core';
+import { useMutation } from '@tanstack/react-query';
 import { isSameDay, parseISO } from 'date-fns';
 import { Fragment, useEffect, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useMutation } from '@tanstack/react-query';
 import { Button, InlineError, QueryView, Text } from '../../components';
 import { formatDay } from '../../libs/format';
 import { useT } from '../../libs/i18n';

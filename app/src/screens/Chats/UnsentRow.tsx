@@ -23,10 +23,20 @@ export function UnsentRow({ message }: { message: Unsent }): ReactElement {
       />
       {problem && (
         <>
-          <InlineError error={isRefusal(problem) ? problem : t('chat.uploadFailed')} />
+          <InlineError error={isRefusal(problem) ? problem : t('photos.failed')} />
           <Row style={{ justifyContent: 'flex-end' }}>
-            <Button small variant="text" label={t('common.delete')} onPress={() => discardMessage(message)} />
-            <Button small variant="outline" label={t('common.retry')} onPress={() => retryMessage(message)} />
+            <Button
+              small
+              variant="text"
+              label={t('common.delete')}
+              onPress={() => discardMessage(message)}
+            />
+            <Button
+              small
+              variant="outline"
+              label={t('common.retry')}
+              onPress={() => retryMessage(message)}
+            />
           </Row>
         </>
       )}

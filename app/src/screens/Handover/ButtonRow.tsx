@@ -8,7 +8,9 @@ export function ButtonRow({ buttons }: { buttons: (ButtonProps | false)[] }): Re
     <Row style={styles.row}>
       {buttons.map(
         button =>
-          button && <Button key={button.label} small variant="outline" style={styles.button} {...button} />,
+          button && (
+            <Button key={button.label} small variant="outline" style={styles.button} {...button} />
+          ),
       )}
     </Row>
   );

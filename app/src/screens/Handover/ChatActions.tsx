@@ -40,7 +40,12 @@ function OwnerSteps({ post, conversation: { partner, standing } }: ChatActionsPr
         />
       )}
       {sheet === 'reserve' && <ReserveSheet post={post} person={partner} onClose={close} />}
-      <HandoverSheet post={post} visible={sheet === 'finish'} suggestedId={partner.id} onClose={close} />
+      <HandoverSheet
+        post={post}
+        visible={sheet === 'finish'}
+        suggestedId={partner.id}
+        onClose={close}
+      />
     </>
   );
 }

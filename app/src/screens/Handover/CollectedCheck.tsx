@@ -9,7 +9,13 @@ import { ReserveSheet } from './ReserveSheet';
 import { useFinish } from './useHandover';
 
 /** The question after the pickup time. "No" leads straight to the next person. */
-export function CollectedCheck({ post, handover }: { post: Post; handover: Handover }): ReactElement {
+export function CollectedCheck({
+  post,
+  handover,
+}: {
+  post: Post;
+  handover: Handover;
+}): ReactElement {
   const { chosen } = handover;
   const t = useT();
   const finish = useFinish();
@@ -22,7 +28,9 @@ export function CollectedCheck({ post, handover }: { post: Post; handover: Hando
       <Banner
         icon="clock-check-outline"
         title={t(post.type === 'repair' ? 'handover.check.repaired' : 'handover.check.collected')}
-        text={time ? t('handover.check.timed', { name, time }) : t('handover.check.untimed', { name })}
+        text={
+          time ? t('handover.check.timed', { name, time }) : t('handover.check.untimed', { name })
+        }
       >
         <ButtonRow
           buttons={[
@@ -39,9 +47,16 @@ export function CollectedCheck({ post, handover }: { post: Post; handover: Hando
       </Banner>
       <InlineError error={finish.error} />
       {sheet === 'noShow' && (
-        <NoShowSheet post={post} handover={handover} onClose={close} onNewTime={() => setSheet('newTime')} />
+        <NoShowSheet
+          post={post}
+          handover={handover}
+          onClose={close}
+          onNewTime={() => setSheet('newTime')}
+        />
       )}
-      {sheet === 'newTime' && chosen && <ReserveSheet post={post} person={chosen} onClose={close} />}
+      {sheet === 'newTime' && chosen && (
+        <ReserveSheet post={post} person={chosen} onClose={close} />
+      )}
     </>
   );
 }

@@ -68,7 +68,10 @@ function OwnerActions({ post, handover }: ActionsProps): ReactElement {
   const [finishing, setFinishing] = useState(false);
   const { replyCount = 0, chosen, conversationId } = handover ?? {};
   const isReserved = post.status === 'reserved';
-  const finish = canHandOver(post) && { label: finishLabel(post), onPress: () => setFinishing(true) };
+  const finish = canHandOver(post) && {
+    label: finishLabel(post),
+    onPress: () => setFinishing(true),
+  };
   const replies = (replyCount > 0 || isReserved) && {
     label: t('handover.replies.open', { count: replyCount }),
     onPress: () => navigate('Replies', { postId: post.id }),
@@ -94,7 +97,9 @@ function OwnerActions({ post, handover }: ActionsProps): ReactElement {
     }
     return (
       <>
-        {replies && <Button {...replies} variant={post.status === 'done' ? 'outline' : 'primary'} />}
+        {replies && (
+          <Button {...replies} variant={post.status === 'done' ? 'outline' : 'primary'} />
+        )}
         {handover && !replies && post.status === 'active' && (
           <Text variant="secondary" center>
             {t('handover.replies.noneYet')}

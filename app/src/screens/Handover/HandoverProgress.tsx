@@ -34,7 +34,10 @@ export function HandoverProgress({ post }: { post: Post }): ReactElement | null 
       {labels.map((label, index) => (
         <Column key={label} grow gap="xs">
           <View style={[styles.bar, index <= reached && styles.filled]} />
-          <Text variant={index === reached ? 'badge' : 'caption'} color={index === reached ? 'accent' : 'muted'}>
+          <Text
+            variant={index === reached ? 'badge' : 'caption'}
+            color={index === reached ? 'accent' : 'muted'}
+          >
             {label}
           </Text>
         </Column>

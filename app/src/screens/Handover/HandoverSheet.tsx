@@ -19,7 +19,9 @@ function WhoGotIt({ post, onClose, suggestedId }: HandoverSheetProps): ReactElem
   const replies = useApiList('replies', { params });
   const chosen = useHandover(post)?.chosen;
   const finish = useFinish(onClose);
-  const [picked, setPicked] = useState<string | null | undefined>(post.reservedForId ?? suggestedId);
+  const [picked, setPicked] = useState<string | null | undefined>(
+    post.reservedForId ?? suggestedId,
+  );
   const [asked, setAsked] = useState(false);
   const others = replies.items.map(reply => reply.user).filter(user => user.id !== chosen?.id);
   const people = chosen ? [chosen, ...others] : others;
@@ -40,7 +42,9 @@ function WhoGotIt({ post, onClose, suggestedId }: HandoverSheetProps): ReactElem
       onClose={onClose}
       footer={
         <>
-          <InlineError error={asked && userId === undefined ? t('handover.who.missing') : finish.error} />
+          <InlineError
+            error={asked && userId === undefined ? t('handover.who.missing') : finish.error}
+          />
           <Button label={finishLabel(post)} busy={finish.isPending} onPress={submit} />
         </>
       }

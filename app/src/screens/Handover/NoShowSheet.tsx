@@ -1,6 +1,15 @@
 import type { Handover, Post } from '@giveaway/core';
 import { useState, type ReactElement } from 'react';
-import { Button, Card, ChoiceRow, InlineError, Section, Sheet, Text, toast } from '../../components';
+import {
+  Button,
+  Card,
+  ChoiceRow,
+  InlineError,
+  Section,
+  Sheet,
+  Text,
+  toast,
+} from '../../components';
 import { useT } from '../../libs/i18n';
 import { useApiMutation } from '../../services/api';
 import { ReplySummary } from './ReplyCard';
@@ -12,7 +21,12 @@ interface NoShowSheetProps {
   onNewTime: () => void;
 }
 
-export function NoShowSheet({ post, handover, onClose, onNewTime }: NoShowSheetProps): ReactElement {
+export function NoShowSheet({
+  post,
+  handover,
+  onClose,
+  onNewTime,
+}: NoShowSheetProps): ReactElement {
   const { chosen, next } = handover;
   const t = useT();
   const params = { id: post.id };
@@ -22,11 +36,13 @@ export function NoShowSheet({ post, handover, onClose, onNewTime }: NoShowSheetP
     onClose();
     toast(text);
   };
-  const nextName = next?.user.displayName;
+  const nextName = next?.user.displayName ?? '';
   const passOn = useApiMutation('reservePost', {
     onSuccess: closeWith(t('handover.reservedFor', { name: nextName })),
   });
-  const release = useApiMutation('releasePost', { onSuccess: closeWith(t('handover.noShow.released')) });
+  const release = useApiMutation('releasePost', {
+    onSuccess: closeWith(t('handover.noShow.released')),
+  });
   const replaces = post.reservedForId ?? undefined;
 
   return (
@@ -41,7 +57,9 @@ export function NoShowSheet({ post, handover, onClose, onNewTime }: NoShowSheetP
             <Button
               label={t('handover.reserve.person', { name: nextName })}
               busy={passOn.isPending}
-              onPress={() => passOn.mutate({ params, body: { userId: next.user.id, replaces, noShow } })}
+              onPress={() =>
+                passOn.mutate({ params, body: { userId: next.user.id, replaces, noShow } })
+              }
             />
           )}
           <Button

@@ -12,7 +12,11 @@ interface PersonSafetyRowsProps {
   onBlocked?: () => void;
 }
 
-export function PersonSafetyRows({ person, onChosen, onBlocked }: PersonSafetyRowsProps): ReactElement {
+export function PersonSafetyRows({
+  person,
+  onChosen,
+  onBlocked,
+}: PersonSafetyRowsProps): ReactElement {
   const t = useT();
   const name = person.displayName;
 
@@ -29,7 +33,11 @@ export function PersonSafetyRows({ person, onChosen, onBlocked }: PersonSafetyRo
 
   return (
     <>
-      <MenuRow icon="flag-outline" label={t('handover.profile.report', { name })} onPress={report} />
+      <MenuRow
+        icon="flag-outline"
+        label={t('handover.profile.report', { name })}
+        onPress={report}
+      />
       <MenuRow danger icon="cancel" label={t('safety.block', { name })} onPress={block} />
     </>
   );

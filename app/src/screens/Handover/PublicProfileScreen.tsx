@@ -15,7 +15,10 @@ function Summary({ person }: { person: PublicProfile }): ReactElement {
   const { displayName, avatarKey, ratingAvg, ratingCount, handovers, createdAt } = person;
   const t = useT();
   const figures = [
-    [ratingCount ? `★ ${formatNumber(ratingAvg)}` : t('handover.rate.new'), t('handover.profile.average')],
+    [
+      ratingCount ? `★ ${formatNumber(ratingAvg)}` : t('handover.rate.new'),
+      t('handover.profile.average'),
+    ],
     [formatNumber(ratingCount), t('handover.profile.ratings', { count: ratingCount })],
     [formatNumber(handovers), t('handover.profile.handovers', { count: handovers })],
   ];
@@ -26,7 +29,9 @@ function Summary({ person }: { person: PublicProfile }): ReactElement {
         <Text variant="title" center>
           {displayName}
         </Text>
-        <Text variant="secondary">{t('handover.profile.since', { date: formatDate(createdAt) })}</Text>
+        <Text variant="secondary">
+          {t('handover.profile.since', { date: formatDate(createdAt) })}
+        </Text>
       </Column>
       <Card style={styles.figures}>
         {figures.map(([value, label]) => (
@@ -44,7 +49,10 @@ function Summary({ person }: { person: PublicProfile }): ReactElement {
   );
 }
 
-export default function PublicProfileScreen({ route, navigation }: ScreenProps<'PublicProfile'>): ReactElement {
+export default function PublicProfileScreen({
+  route,
+  navigation,
+}: ScreenProps<'PublicProfile'>): ReactElement {
   const { userId } = route.params;
   const t = useT();
   const query = useApiQuery('getUser', { params: { id: userId } });
@@ -54,7 +62,15 @@ export default function PublicProfileScreen({ route, navigation }: ScreenProps<'
   return (
     <Screen
       title={t('common.tabs.Profile')}
-      actions={other && <IconButton icon="dots-horizontal" label={t('chat.menu')} onPress={() => setMenuOpen(true)} />}
+      actions={
+        other && (
+          <IconButton
+            icon="dots-horizontal"
+            label={t('chat.menu')}
+            onPress={() => setMenuOpen(true)}
+          />
+        )
+      }
     >
       <QueryView query={query}>
         {person => <RatingList userId={userId} header={<Summary person={person} />} />}

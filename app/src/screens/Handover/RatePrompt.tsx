@@ -21,7 +21,9 @@ export function RateButton({ postId, ratee, again, small }: RateButtonProps): Re
       small={small}
       variant={again ? 'outline' : 'accent'}
       icon="star-outline"
-      label={t(again ? 'handover.rate.change' : 'handover.rate.person', { name: ratee.displayName })}
+      label={t(again ? 'handover.rate.change' : 'handover.rate.person', {
+        name: ratee.displayName,
+      })}
       onPress={() => navigate('Rate', { postId })}
     />
   );

@@ -2,7 +2,17 @@ import { ratingFields, type RatingChance } from '@giveaway/core';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Avatar, Button, Column, InlineError, QueryView, Screen, Text, TextField, toast } from '../../components';
+import {
+  Avatar,
+  Button,
+  Column,
+  InlineError,
+  QueryView,
+  Screen,
+  Text,
+  TextField,
+  toast,
+} from '../../components';
 import { useDiscardGuard } from '../../libs/hooks/useDiscardGuard';
 import { useForm } from '../../libs/hooks/useForm';
 import { useT } from '../../libs/i18n';
@@ -31,7 +41,9 @@ function RatingForm({ postId, ratee, rating, editable }: RatingChance): ReactEle
         busy={form.busy}
         onPress={form.submit(body => mutateAsync({ params: { id: postId }, body }))}
       />
-      {!rating && <Button small variant="text" label={t('handover.rate.later')} onPress={navigation.goBack} />}
+      {!rating && (
+        <Button small variant="text" label={t('handover.rate.later')} onPress={navigation.goBack} />
+      )}
     </>
   );
 
@@ -50,7 +62,12 @@ function RatingForm({ postId, ratee, rating, editable }: RatingChance): ReactEle
       </Column>
       <InlineError error={form.errorOf('stars')} />
       {editable ? (
-        <TextField multiline label={t('handover.rate.comment')} hint={t('handover.rate.hint')} {...form.field('comment')} />
+        <TextField
+          multiline
+          label={t('handover.rate.comment')}
+          hint={t('handover.rate.hint')}
+          {...form.field('comment')}
+        />
       ) : (
         <>
           {!!comment && <Text center>{comment}</Text>}

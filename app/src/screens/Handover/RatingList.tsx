@@ -25,7 +25,13 @@ function RatingCard({ rater, stars, comment, createdAt }: ReceivedRating): React
   );
 }
 
-export function RatingList({ userId, header }: { userId: string; header?: ReactNode }): ReactElement {
+export function RatingList({
+  userId,
+  header,
+}: {
+  userId: string;
+  header?: ReactNode;
+}): ReactElement {
   const t = useT();
   return (
     <PagedList
@@ -33,7 +39,11 @@ export function RatingList({ userId, header }: { userId: string; header?: ReactN
       header={header}
       renderItem={rating => <RatingCard {...rating} />}
       empty={
-        <EmptyState icon="star-outline" title={t('handover.profile.noRatings')} hint={t('handover.profile.noRatingsHint')} />
+        <EmptyState
+          icon="star-outline"
+          title={t('handover.profile.noRatings')}
+          hint={t('handover.profile.noRatingsHint')}
+        />
       }
     />
   );

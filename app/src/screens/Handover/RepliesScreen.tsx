@@ -1,6 +1,14 @@
 import type { Person, Post } from '@giveaway/core';
 import { useState, type ReactElement } from 'react';
-import { Button, EmptyState, PagedList, PostThumb, QueryView, RowCard, Screen } from '../../components';
+import {
+  Button,
+  EmptyState,
+  PagedList,
+  PostThumb,
+  QueryView,
+  RowCard,
+  Screen,
+} from '../../components';
 import { formatDateTime } from '../../libs/format';
 import { useT } from '../../libs/i18n';
 import type { ScreenProps } from '../../navigation/types';
@@ -33,7 +41,10 @@ function Replies({ post }: { post: Post }): ReactElement {
       {isReserved && (
         <ButtonRow
           buttons={[
-            !!chosen && { label: t('handover.reserve.change'), onPress: () => setReserving(chosen) },
+            !!chosen && {
+              label: t('handover.reserve.change'),
+              onPress: () => setReserving(chosen),
+            },
             release,
           ]}
         />
@@ -47,7 +58,9 @@ function Replies({ post }: { post: Post }): ReactElement {
         list={replies}
         header={header}
         keyOf={reply => reply.conversationId}
-        renderItem={reply => <ReplyCard post={post} reply={reply} onReserve={() => setReserving(reply.user)} />}
+        renderItem={reply => (
+          <ReplyCard post={post} reply={reply} onReserve={() => setReserving(reply.user)} />
+        )}
         empty={
           <EmptyState
             icon="chat-outline"
@@ -56,7 +69,9 @@ function Replies({ post }: { post: Post }): ReactElement {
           />
         }
       />
-      {reserving && <ReserveSheet post={post} person={reserving} onClose={() => setReserving(undefined)} />}
+      {reserving && (
+        <ReserveSheet post={post} person={reserving} onClose={() => setReserving(undefined)} />
+      )}
     </>
   );
 }
@@ -65,10 +80,15 @@ function NextStep({ post }: { post: Post }): ReactElement {
   const handover = useHandover(post);
   const [finishing, setFinishing] = useState(false);
   const isReserved = post.status === 'reserved';
-  if (isReserved && handover?.askIfCollected) return <CollectedCheck post={post} handover={handover} />;
+  if (isReserved && handover?.askIfCollected)
+    return <CollectedCheck post={post} handover={handover} />;
   return (
     <>
-      <Button variant={isReserved ? 'primary' : 'outline'} label={finishLabel(post)} onPress={() => setFinishing(true)} />
+      <Button
+        variant={isReserved ? 'primary' : 'outline'}
+        label={finishLabel(post)}
+        onPress={() => setFinishing(true)}
+      />
       <HandoverSheet post={post} visible={finishing} onClose={() => setFinishing(false)} />
     </>
   );

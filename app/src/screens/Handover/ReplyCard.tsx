@@ -43,7 +43,10 @@ export function ReplySummary({ reply }: { reply: Reply }): ReactElement {
         </Text>
       )}
       {state !== 'waiting' && (
-        <Badge label={t(`handover.replies.${state}`)} tone={state === 'chosen' ? 'accent' : 'strong'} />
+        <Badge
+          label={t(`handover.replies.${state}`)}
+          tone={state === 'chosen' ? 'accent' : 'strong'}
+        />
       )}
       {state === 'waiting' && !!collect && <Badge icon="calendar-check-outline" label={collect} />}
     </Column>

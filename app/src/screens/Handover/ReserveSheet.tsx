@@ -1,6 +1,15 @@
 import type { Person, Post } from '@giveaway/core';
 import { useState, type ReactElement } from 'react';
-import { Banner, Button, Chip, ChipRow, DateField, InlineError, Sheet, Text } from '../../components';
+import {
+  Banner,
+  Button,
+  Chip,
+  ChipRow,
+  DateField,
+  InlineError,
+  Sheet,
+  Text,
+} from '../../components';
 import { formatDay, formatTime } from '../../libs/format';
 import { useT } from '../../libs/i18n';
 import { useApiMutation } from '../../services/api';
@@ -35,7 +44,10 @@ export function ReserveSheet({ post, person, onClose }: ReserveSheetProps): Reac
             label={t(isChosen ? 'common.save' : 'handover.reserve.confirm')}
             busy={reserve.isPending}
             onPress={() =>
-              reserve.mutate({ params: { id: post.id }, body: { userId: person.id, pickupAt, replaces } })
+              reserve.mutate({
+                params: { id: post.id },
+                body: { userId: person.id, pickupAt, replaces },
+              })
             }
           />
         </>
@@ -46,7 +58,11 @@ export function ReserveSheet({ post, person, onClose }: ReserveSheetProps): Reac
         {t(isChosen ? 'handover.reserve.reminder' : 'handover.reserve.effect')}
       </Text>
       <ChipRow label={t('handover.reserve.suggestions')}>
-        <Chip label={t('handover.reserve.noTime')} selected={!pickupAt} onPress={() => setPickupAt(null)} />
+        <Chip
+          label={t('handover.reserve.noTime')}
+          selected={!pickupAt}
+          onPress={() => setPickupAt(null)}
+        />
         {suggestedPickups(now).map(time => (
           <Chip
             key={time}

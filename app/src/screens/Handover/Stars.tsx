@@ -12,12 +12,23 @@ export function ratingLabel({ ratingAvg, ratingCount }: Person): string {
 }
 
 function Star({ filled, size }: { filled: boolean; size: number }): ReactElement {
-  return <Icon name={filled ? 'star' : 'star-outline'} size={size} color={filled ? 'accentFill' : 'edge'} />;
+  return (
+    <Icon
+      name={filled ? 'star' : 'star-outline'}
+      size={size}
+      color={filled ? 'accentFill' : 'edge'}
+    />
+  );
 }
 
 export function Stars({ value, size = 16 }: { value: number; size?: number }): ReactElement {
   return (
-    <Row accessible role="img" aria-label={useT()('handover.rate.stars', { count: value })} style={styles.tight}>
+    <Row
+      accessible
+      role="img"
+      aria-label={useT()('handover.rate.stars', { count: value })}
+      style={styles.tight}
+    >
       {SCALE.map(star => (
         <Star key={star} filled={star <= value} size={size} />
       ))}
@@ -25,7 +36,13 @@ export function Stars({ value, size = 16 }: { value: number; size?: number }): R
   );
 }
 
-export function StarPicker({ value, onChange }: { value: number; onChange: (stars: number) => void }): ReactElement {
+export function StarPicker({
+  value,
+  onChange,
+}: {
+  value: number;
+  onChange: (stars: number) => void;
+}): ReactElement {
   const t = useT();
   return (
     <Row role="radiogroup" aria-label={t('handover.rate.title')} style={styles.tight}>

@@ -4,4 +4,6 @@ export type ProfileParams = {
   PublicProfile: { userId: string };
 };
 
-export const profileRoutes: FeatureRoutes<ProfileParams> = {};
+export const profileRoutes: FeatureRoutes<ProfileParams> = {
+  PublicProfile: { path: 'people/:userId', load: () => import('../Handover/PublicProfileScreen') },
+};

@@ -1,5 +1,13 @@
 import type { Conversation, RouteName } from '@giveaway/core';
-import { api, invalidate, listKey, queryClient, queryKey, wipeCachedContent, type Output } from '../api';
+import {
+  api,
+  invalidate,
+  listKey,
+  queryClient,
+  queryKey,
+  wipeCachedContent,
+  type Output,
+} from '../api';
 import { onSocketEvent } from '../socket';
 import { catchUp, forgetThread, savedThread, takeMessage } from './threads';
 

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { RowCard } from '../../components';
+import { useT } from '../../libs/i18n';
+
+export function SwapCard(_props: { id: string }): ReactElement {
+  return <RowCard title={useT()('chat.kinds.swap')} />;
+}
