@@ -79,8 +79,7 @@ async function photo(event) {
     }
     return response;
   } catch {
-    // Any size beats none. The browser holds the photos from before this worker started.
-    const otherSize = await cache.match(url, { ignoreVary: true, ignoreSearch: true });
-    return otherSize ?? fetch(url, { cache: 'force-cache' });
+    // The browser still holds the photos from before this worker first started.
+    return fetch(url, { cache: 'force-cache' });
   }
 }

@@ -2,6 +2,7 @@ import type { ErrorCode, NewPost } from '@giveaway/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { takeTurns } from '../libs/takeTurns';
+import { useSession } from './session.store';
 
 /** Its photo keys name photos kept on the device. */
 export type DraftPost = Omit<NewPost, 'id'> & { photoKeys: string[] };
@@ -23,6 +24,10 @@ export interface Draft {
 
 /** The signed-in account's drafts, oldest first. */
 export const useDrafts = create<{ accountId?: string; drafts: Draft[] }>(() => ({ drafts: [] }));
+
+useSession.subscribe(({ me }) => {
+  if (!me) useDrafts.setState({ accountId: undefined, drafts: [] });
+});
 
 /** A new shape gets a new version, and moves the old entries over when it loads. */
 const VERSION = 1;
@@ -53,7 +58,7 @@ export function loadDrafts(accountId: string): Promise<Draft[]> {
   return inTurn(async () => {
     const entries = await AsyncStorage.multiGet(await keysOf(accountId));
     const drafts = oldestFirst(entries.flatMap(([, text]) => (text ? JSON.parse(text) : [])));
-    useDrafts.setState({ accountId, drafts });
+    if (useSession.getState().me?.id === accountId) useDrafts.setState({ accountId, drafts });
     return drafts;
   });
 }
@@ -83,10 +88,7 @@ export function removeDraft(draft: Draft): Promise<void> {
 }
 
 export function wipeDrafts(accountId: string): Promise<void> {
-  return inTurn(async () => {
-    await AsyncStorage.multiRemove(await keysOf(accountId));
-    useDrafts.setState({ accountId: undefined, drafts: [] });
-  });
+  return inTurn(async () => AsyncStorage.multiRemove(await keysOf(accountId)));
 }
 
 export function isOutgoing({ state }: Draft): boolean {

@@ -42,7 +42,7 @@ export const posting = defineTexts(
       repair: 'What is wrong, and what you have tried',
     },
     photos: {
-      arrange: 'Move photo {{number}}',
+      arrange: 'Reorder photo {{number}}',
       remove: 'Remove photo {{number}}',
       cover: 'Cover',
       makeCover: 'Make it the cover',

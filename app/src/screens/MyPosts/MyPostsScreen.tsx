@@ -4,12 +4,13 @@ import { useT } from '../../libs/i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { useDrafts } from '../../stores/drafts.store';
 import { DraftList } from './DraftList';
-import { MY_POSTS_TABS } from './routes';
 import { Shelf } from './Shelf';
+
+const TABS = ['active', 'reserved', 'done', 'drafts', 'expired'] as const;
 
 export default function MyPostsScreen({ route, navigation }: ScreenProps<'MyPosts'>): ReactElement {
   const t = useT();
-  const tab = MY_POSTS_TABS.find(name => name === route.params?.tab) ?? 'active';
+  const tab = TABS.find(name => name === route.params?.tab) ?? 'active';
   const drafts = useDrafts(store => store.drafts.length);
   return (
     <Screen
@@ -23,7 +24,7 @@ export default function MyPostsScreen({ route, navigation }: ScreenProps<'MyPost
       }
     >
       <Tabs
-        tabs={MY_POSTS_TABS.map(key => ({
+        tabs={TABS.map(key => ({
           key,
           label: t(`myPosts.tabs.${key}`),
           badge: key === 'drafts' ? drafts : 0,

@@ -1,9 +1,8 @@
+import type { PostShelf } from '@giveaway/core';
 import type { FeatureRoutes } from '../../navigation/define';
 
-export const MY_POSTS_TABS = ['active', 'reserved', 'done', 'drafts', 'expired'] as const;
-
 export type MyPostsParams = {
-  MyPosts: { tab?: (typeof MY_POSTS_TABS)[number] } | undefined;
+  MyPosts: { tab?: PostShelf | 'drafts' } | undefined;
 };
 
 export const myPostsRoutes: FeatureRoutes<MyPostsParams> = {

@@ -1,6 +1,6 @@
 import type { Post } from '@giveaway/core';
 import { lazy, Suspense, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton, Photo, Row } from '../../components';
 import { useT } from '../../libs/i18n';
 import { makeStyles, radius, space } from '../../libs/theme';
@@ -24,14 +24,19 @@ export function Gallery({ post, fit, ...frame }: GalleryProps): ReactElement {
   const styles = useStyles();
   const total = photoKeys.length;
 
+  // The thumbnail lies underneath: the feed has loaded it, so it is there at once and offline.
   const photo = (position: number): ReactElement => (
-    <Photo
-      photoKey={photoKeys[position]}
-      thumbhash={position === 0 && fit === 'cover' ? post.thumbhash : null}
-      fit={fit}
-      label={t('post.photoOf', { number: position + 1, total })}
-      style={{ width, height }}
-    />
+    <View style={{ width, height }}>
+      <Photo
+        thumb
+        photoKey={photoKeys[position]}
+        thumbhash={position === 0 && fit === 'cover' ? post.thumbhash : null}
+        fit={fit}
+        label={t('post.photoOf', { number: position + 1, total })}
+        style={StyleSheet.absoluteFill}
+      />
+      <Photo photoKey={photoKeys[position]} fit={fit} style={StyleSheet.absoluteFill} />
+    </View>
   );
 
   const step = (by: 1 | -1): ReactElement => (

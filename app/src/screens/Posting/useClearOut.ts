@@ -41,8 +41,8 @@ export function useClearOut(groupId: string | undefined, onQueued: () => void): 
     useDrafts.getState().drafts.filter(draft => draft.inClearOut && draft.state === 'editing'),
   );
   const [shared, setShared] = useState<Shared>(() => {
-    const { lat, lng, groupId: audience } = items[0]?.post ?? { groupId };
-    return { lat, lng, groupId: audience };
+    const { lat, lng, groupId: earlierGroup }: Shared = items[0]?.post ?? {};
+    return { lat, lng, groupId: groupId ?? earlierGroup };
   });
   const [checked, setChecked] = useState(false);
 
@@ -73,7 +73,9 @@ export function useClearOut(groupId: string | undefined, onQueued: () => void): 
       setChecked(true);
       const count = items.filter(item => titleProblem(item) ?? hasBadPhoto(item)).length;
       if (count > 0) throw t('posting.clearOut.unfinished', { count });
-      await Promise.all(items.map(item => enqueue({ ...item, inClearOut: false })));
+      await Promise.all(
+        items.map(item => enqueue({ ...changed(item, shared), inClearOut: false })),
+      );
       sendQueue();
       onQueued();
     },

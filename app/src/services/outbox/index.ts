@@ -22,14 +22,18 @@ export async function reopen(draft: Draft): Promise<boolean> {
   return stored?.state === 'editing';
 }
 
-/** Publishes while someone watches, so a refusal is thrown and the draft returns to their form. */
-export async function publish(draft: Draft): Promise<Outcome> {
+/**
+ * Publishes at once if it can. While its form is still open, a refusal is thrown and the draft
+ * returns to that form; otherwise it stays in the outbox with its reason.
+ */
+export async function publish(draft: Draft, isFormOpen: () => boolean): Promise<Outcome> {
   const delivery = (await deliver(await enqueue(draft))) ?? { state: 'queued' };
   if (delivery.state === 'published') {
     void invalidate();
     askForNotifications();
     return delivery;
   }
+  if (!isFormOpen()) return { state: 'queued' };
   const uploads = draft.post.photoKeys.map(key => useUploads.getState()[key]?.state);
   const photoStuck = uploads.includes('refused') || (isOnline() && uploads.includes('failed'));
   if (photoStuck && (await reopen(draft))) return { state: 'uploadFailed' };

@@ -1,5 +1,6 @@
 import type { Point } from '@giveaway/core';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
 import { Column, TextField } from '../../../components';
 import { useT } from '../../../libs/i18n';
 import { CategoryChip } from './CategoryChip';
@@ -21,10 +22,22 @@ export function PostFields(props: PostFieldsProps): ReactElement {
   const { form, focusTitle, publishedAt, children } = props;
   const t = useT();
   const { type, title, description, category, wantsInExchange } = form.values;
+  const titleInput = useRef<TextInput>(null);
+  const hasPhoto = form.values.photoKeys.length > 0;
+
+  // Shutter and gallery take the focus, and getting it back would cost a tap.
+  const askForTitle = useEffectEvent(() => {
+    if (focusTitle && title === '') titleInput.current?.focus();
+  });
+  useEffect(() => {
+    if (hasPhoto) askForTitle();
+  }, [hasPhoto]);
+
   return (
     <>
       <Column gap="xs">
         <TextField
+          ref={titleInput}
           label={t('posting.fields.title')}
           placeholder={t(`posting.titleExample.${type}`)}
           autoFocus={focusTitle}
@@ -60,6 +73,7 @@ export function PostFields(props: PostFieldsProps): ReactElement {
       <Column gap="sm">
         <TextField
           multiline
+          style={{ minHeight: 88 }}
           label={t('posting.fields.description')}
           placeholder={t(`posting.descriptionExample.${type}`)}
           {...form.field('description')}

@@ -1,7 +1,7 @@
 import { POST_TYPES, type PostType } from '@giveaway/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Chip, ChipRow, typeIcons } from '../../../components';
+import { Chip, ChipRow } from '../../../components';
 import { useT } from '../../../libs/i18n';
 import { space } from '../../../libs/theme';
 
@@ -18,7 +18,6 @@ export function TypeChips({ value, onChange }: TypeChipsProps): ReactElement {
         {POST_TYPES.map(type => (
           <Chip
             key={type}
-            icon={type === value ? typeIcons[type] : undefined}
             label={t(`common.types.${type}`)}
             selected={type === value}
             onPress={() => onChange(type)}

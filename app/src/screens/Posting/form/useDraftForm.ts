@@ -74,7 +74,7 @@ export function useDraftForm(options: DraftFormOptions): DraftForm {
     const ready = draftOf(form.values);
     ready.post = finish(ready.post);
     handedOver.current = true;
-    const outcome = await publish(ready).catch(error => {
+    const outcome = await publish(ready, () => navigation.isFocused()).catch(error => {
       handedOver.current = false;
       throw error;
     });
@@ -90,7 +90,10 @@ export function useDraftForm(options: DraftFormOptions): DraftForm {
 
   async function switchTo(type: PostValues['type']): Promise<void> {
     const { groupId } = form.values;
-    if ((type === 'wanted') === (form.values.type === 'wanted')) return form.set({ type });
+    if ((type === 'wanted') === (form.values.type === 'wanted')) {
+      // Setting every field also clears the errors that the last type's rules gave.
+      return form.set({ ...form.values, type });
+    }
     const blank = isBlank(form.values);
     if (!blank) await saveDraft(draftOf({ ...form.values, type }));
     const params = { draftId: blank ? undefined : identity.id, groupId: groupId ?? undefined };

@@ -1,0 +1,89 @@
+import { DAY_MS, distanceMetres } from '@giveaway/core';
+import { expect, expectAccessible, kmAway, test } from './support';
+import { button, myTitles, pickPhotos, shown, titleField } from './support/posting';
+
+test('an edit keeps the place until the pin is moved', async ({ town, openApp }) => {
+  const giver = await town.signUp();
+  const { id, approxLat, approxLng } = await giver.post({ title: 'Oak chair', ...kmAway(3) });
+  const { lat: latitude, lng: longitude } = kmAway(8);
+  const page = await openApp(giver, `/posts/${id}`, {
+    permissions: ['geolocation'],
+    geolocation: { latitude, longitude },
+  });
+
+  await button(page, 'Edit').click();
+  await titleField(page).fill('Two oak chairs');
+  await button(page, 'Add a photo').click();
+  await pickPhotos(page);
+  await expect(button(page, 'Remove photo 2')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: 'Two oak chairs' })).toBeVisible();
+  const edited = await giver.call('getPost', { params: { id } });
+  expect(edited).toMatchObject({ approxLat, approxLng });
+  expect(edited.photoKeys).toHaveLength(2);
+
+  await button(page, 'Edit').click();
+  await button(page, /Place as published/).click();
+  await button(page, /my location/i).click();
+  await expect(button(page, 'Keep the old place')).toBeVisible();
+  await button(page, 'Done').click();
+  await button(page, 'Save').click();
+  await expect(button(page, 'Edit')).toBeVisible();
+  const moved = await giver.call('getPost', { params: { id } });
+  const place = { lat: moved.approxLat, lng: moved.approxLng };
+  expect(distanceMetres(kmAway(8), place)).toBeLessThan(750);
+});
+
+test('only the owner can edit, and deletes after a question', async ({ town, openApp }) => {
+  const giver = await town.signUp();
+  const { id } = await giver.post({ title: 'Oak chair' });
+  const visitor = await openApp(await town.signUp(), `/posts/${id}/edit`);
+  await expect(shown(visitor, 'This post can’t be edited')).toBeVisible();
+
+  const page = await openApp(giver, `/posts/${id}`);
+  await button(page, 'Delete post').click();
+  await button(page, 'Delete').click();
+  await expect(shown(page, /^Nothing nearby yet/)).toBeVisible();
+  expect(await myTitles(giver)).toEqual([]);
+
+  await visitor.goto(`/posts/${id}`);
+  await expect(shown(visitor, 'This is no longer available.')).toBeVisible();
+});
+
+test('a post warns before it expires, and is renewed from My posts', async ({ town, openApp }) => {
+  const giver = await town.signUp();
+  await giver.post({ title: 'Old lamp' });
+  await town.advance(3 * DAY_MS);
+  await giver.post({ title: 'Oak chair' });
+  await town.advance(28 * DAY_MS);
+  const page = await openApp(giver, '/api/health');
+  await page.clock.install({ time: town.now() });
+  await page.goto('/my-posts');
+  await expect(button(page, /Oak chair.*Expires in 2 days/)).toBeVisible();
+  await expectAccessible(page);
+
+  await page.getByRole('tab', { name: 'Expired' }).click();
+  await expect(button(page, /Old lamp/)).toBeVisible();
+  await button(page, 'Renew').click();
+  await expect(shown(page, 'Nothing has expired')).toBeVisible();
+  expect(await giver.feedTitles()).toEqual(['Oak chair', 'Old lamp']);
+});
+
+test('a shared link opens the post for a neighbour', async ({ town, openApp }) => {
+  const giver = await town.signUp();
+  const { id } = await giver.post({ title: 'Oak chair' });
+  const permissions = ['clipboard-read', 'clipboard-write'];
+  const page = await openApp(giver, `/posts/${id}`, { permissions });
+  await button(page, 'Share').click();
+  await expect(shown(page, 'Link copied')).toBeVisible();
+
+  const link = await page.evaluate<string>('navigator.clipboard.readText()');
+  const neighbour = await openApp(await town.signUp(), link);
+  await expect(neighbour.getByRole('heading', { name: 'Oak chair' })).toBeVisible();
+  await button(neighbour, 'Show the whole photo').click();
+  await expect(
+    neighbour.getByRole('dialog').getByRole('img', { name: 'Photo 1 of 1' }),
+  ).toBeVisible();
+  await expectAccessible(neighbour);
+});
