@@ -1,4 +1,4 @@
-import { DAY_MS, distanceMetres } from '@giveaway/core';
+import { DAY_MS, metresBetween } from '@giveaway/core';
 import { expect, expectAccessible, kmAway, test } from './support';
 import { button, myTitles, pickPhotos, shown, titleField } from './support/posting';
 
@@ -32,7 +32,7 @@ test('an edit keeps the place until the pin is moved', async ({ town, openApp })
   await expect(button(page, 'Edit')).toBeVisible();
   const moved = await giver.call('getPost', { params: { id } });
   const place = { lat: moved.approxLat, lng: moved.approxLng };
-  expect(distanceMetres(kmAway(8), place)).toBeLessThan(750);
+  expect(metresBetween(kmAway(8), place)).toBeLessThan(750);
 });
 
 test('only the owner can edit, and deletes after a question', async ({ town, openApp }) => {

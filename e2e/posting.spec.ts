@@ -1,4 +1,4 @@
-import { distanceMetres } from '@giveaway/core';
+import { metresBetween } from '@giveaway/core';
 import sharp from 'sharp';
 import { expect, expectAccessible, jpeg, kmAway, test, TOWN_CENTRE } from './support';
 import {
@@ -51,7 +51,7 @@ test('acceptance 3: another person sees only an approximate place', async ({ tow
   await expectAccessible(page);
 
   const seen = answers.map(text => JSON.parse(text)).find(answer => answer.id === post.id);
-  const shift = distanceMetres(TOWN_CENTRE, { lat: seen.approxLat, lng: seen.approxLng });
+  const shift = metresBetween(TOWN_CENTRE, { lat: seen.approxLat, lng: seen.approxLng });
   expect(shift).toBeGreaterThan(0);
   expect(shift).toBeLessThanOrEqual(750);
   for (const secret of ['exact', TOWN_CENTRE.lat, TOWN_CENTRE.lng]) {

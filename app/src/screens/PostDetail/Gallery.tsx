@@ -42,11 +42,10 @@ export function Gallery({ post, fit, ...frame }: GalleryProps): ReactElement {
   const step = (by: 1 | -1): ReactElement => (
     <IconButton
       icon={by > 0 ? 'chevron-right' : 'chevron-left'}
-      fill="scrim"
       color="onScrim"
       label={t(by > 0 ? 'post.nextPhoto' : 'post.previousPhoto')}
+      disabled={!photoKeys[index + by]}
       onPress={() => onIndex(index + by)}
-      style={[styles.step, by > 0 ? { right: space.sm } : { left: space.sm }]}
     />
   );
 
@@ -56,27 +55,26 @@ export function Gallery({ post, fit, ...frame }: GalleryProps): ReactElement {
       <Suspense fallback={photo(index)}>
         <Slides key={photoKeys.join()} {...frame} photoKeys={photoKeys} renderPhoto={photo} />
       </Suspense>
-      {index > 0 && step(-1)}
-      {index < total - 1 && step(1)}
-      <Row aria-hidden gap="xs" style={styles.dots}>
+      <Row gap="xs" style={styles.pager}>
+        <View style={styles.pill} />
+        {step(-1)}
         {photoKeys.map((key, position) => (
           <View key={key} style={[styles.dot, position === index && styles.current]} />
         ))}
+        {step(1)}
       </Row>
     </View>
   );
 }
 
 const useStyles = makeStyles(colors => ({
-  step: { position: 'absolute', top: '50%', marginTop: -22 },
-  dots: {
+  pager: { position: 'absolute', alignSelf: 'center', bottom: radius.sheet + space.sm },
+  // It is drawn slimmer than its buttons are to the touch.
+  pill: {
     position: 'absolute',
-    alignSelf: 'center',
-    bottom: radius.sheet + space.md,
-    padding: 6,
+    inset: 7,
     borderRadius: radius.pill,
     backgroundColor: colors.scrim,
-    pointerEvents: 'none',
   },
   dot: { width: 6, height: 6, borderRadius: 3, opacity: 0.5, backgroundColor: colors.onScrim },
   current: { width: 16, opacity: 1 },

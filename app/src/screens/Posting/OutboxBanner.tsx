@@ -16,12 +16,17 @@ export function OutboxBanner(): ReactElement | null {
   const state = MOST_URGENT_FIRST.find(candidate => states.includes(candidate));
   if (!state) return null;
   const count = states.filter(other => other === state).length;
+  const title = t(`posting.outbox.${state === 'queued' && online ? 'sending' : state}`, { count });
+  const text = t('posting.outbox.show');
   return (
-    <Touchable onPress={() => navigation.navigate('MyPosts', { tab: 'drafts' })}>
+    <Touchable
+      aria-label={`${title}, ${text}`}
+      onPress={() => navigation.navigate('MyPosts', { tab: 'drafts' })}
+    >
       <Banner
         icon={state === 'refused' ? 'alert-circle-outline' : 'send-clock-outline'}
-        title={t(`posting.outbox.${state === 'queued' && online ? 'sending' : state}`, { count })}
-        text={t('posting.outbox.show')}
+        title={title}
+        text={text}
       />
     </Touchable>
   );
