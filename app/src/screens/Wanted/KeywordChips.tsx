@@ -19,7 +19,7 @@ export function KeywordChips({ value, onChange, error }: KeywordChipsProps): Rea
   const styles = useStyles();
   const inputStyles = useInputStyles();
   const colors = useColors();
-  const parts = value.split(/[\s,;]+/);
+  const parts = value.split(' ');
   const typing = parts.pop() ?? '';
   const words = [...new Set(parts.filter(Boolean))];
   const finishWord = (): void => void (typing && onChange(asChips([...words, typing])));
@@ -56,7 +56,7 @@ export function KeywordChips({ value, onChange, error }: KeywordChipsProps): Rea
           // Longer than is allowed, so that a long paste gets its message.
           maxLength={2 * LIMITS.keywords.max}
           value={typing}
-          onChangeText={text => onChange(asChips(words) + text)}
+          onChangeText={text => onChange(asChips(words) + text.replace(/[\s,;]+/g, ' '))}
           onSubmitEditing={finishWord}
           onBlur={finishWord}
           style={[inputStyles.text, styles.input]}
