@@ -44,11 +44,12 @@ test('from asking to "Got it", with two offers and a rating', async ({ town, ope
   await expect(button(seeker, 'Matches (2)')).toBeVisible();
 
   await button(seeker, 'Got it').click();
-  await button(seeker, 'Close my post').click();
-  await expect(seeker.getByRole('alert')).toHaveText('Choose who you got it from');
+  const confirm = seeker.getByRole('dialog').getByRole('button', { name: 'Got it' });
+  await confirm.click();
+  await expect(seeker.getByRole('alert')).toHaveText('Choose one first');
   await seeker.getByRole('radio', { name: 'Ada' }).click();
   await expectAccessible(seeker);
-  await button(seeker, 'Close my post').click();
+  await confirm.click();
   await seeker.getByRole('radio', { name: '5 stars' }).click();
   await button(seeker, 'Send rating').click();
 

@@ -35,9 +35,9 @@ test('a Wanted post can go without an alert, and "Got it" closes it when nobody 
   await press('Publish');
   await screen.findByRole('button', { name: 'Add an alert' });
   await press('Got it');
-  await waitFor(() => expect(screen.queryByText('Who did you get it from?')).toBeNull());
-  await press('Close my post');
-  await screen.findByText('Your Wanted post is closed');
+  await screen.findByText('Nobody has written about this post.');
+  await user.press(screen.getAllByRole('button', { name: 'Got it' }).at(-1));
+  await screen.findByText('The post is closed');
   expect((await ben.api('myPosts')).items).toMatchObject([{ status: 'done' }]);
 });
 

@@ -88,18 +88,10 @@ export const wanted = defineTexts(
       message: 'I have this.',
       myOffers: 'Or send one of your offers',
       justWrite: 'Just write',
-      openChat: 'Open chat',
     },
     own: {
       offers: 'Offers',
       addAlert: 'Add an alert',
-      gotIt: 'Got it',
-      from: 'Who did you get it from?',
-      elsewhere: 'Somewhere else',
-      closes: 'This closes your post, stops its alert and tells everyone who offered.',
-      close: 'Close my post',
-      chooseOne: 'Choose who you got it from',
-      closed: 'Your Wanted post is closed',
     },
   },
   {
@@ -190,19 +182,10 @@ export const wanted = defineTexts(
       message: 'Das habe ich.',
       myOffers: 'Oder sende eines deiner Angebote',
       justWrite: 'Einfach schreiben',
-      openChat: 'Chat öffnen',
     },
     own: {
       offers: 'Angebote',
       addAlert: 'Suchauftrag anlegen',
-      gotIt: 'Hab ich bekommen',
-      from: 'Von wem hast du es?',
-      elsewhere: 'Von woanders',
-      closes:
-        'Das schließt dein Gesuch, beendet seinen Suchauftrag und sagt allen Bescheid, die etwas angeboten haben.',
-      close: 'Gesuch schließen',
-      chooseOne: 'Wähle, von wem du es hast',
-      closed: 'Dein Gesuch ist geschlossen',
     },
   },
 );

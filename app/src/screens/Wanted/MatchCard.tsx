@@ -6,7 +6,7 @@ import { Button, InlineError, PostThumb, Row, RowCard } from '../../components';
 import { formatAge, formatDistance } from '../../libs/format';
 import { useT } from '../../libs/i18n';
 import { useApiMutation } from '../../services/api';
-import { useOpenChat } from './useOpenChat';
+import { ContactButton } from '../Handover/ContactButton';
 
 function availabilityOf({ available, post }: Match): 'available' | 'reserved' | 'lent' | 'gone' {
   if (available) return 'available';
@@ -18,7 +18,6 @@ export function MatchCard({ match }: { match: Match }): ReactElement {
   const { id: postId, title } = post;
   const t = useT();
   const navigation = useNavigation();
-  const chat = useOpenChat(postId);
   const dismiss = useApiMutation('dismissMatch', { invalidates: ['matches'] });
   const status = t(`wanted.matches.${availabilityOf(match)}`);
   const facts = available ? [formatDistance(post.distanceKm), t(`common.types.${post.type}`)] : [];
@@ -31,7 +30,7 @@ export function MatchCard({ match }: { match: Match }): ReactElement {
       detail={`${reason} · ${formatAge(post.createdAt)}`}
       onPress={available ? () => navigation.navigate('PostDetail', { postId }) : undefined}
     >
-      <InlineError error={chat.error ?? dismiss.error} />
+      <InlineError error={dismiss.error} />
       <Row style={styles.actions}>
         <Button
           small
@@ -43,13 +42,13 @@ export function MatchCard({ match }: { match: Match }): ReactElement {
           style={styles.action}
         />
         {available && (
-          <Button
+          <ContactButton
+            post={post}
             small
             variant="accent"
+            icon={undefined}
             label={t('wanted.matches.contact')}
             accessibilityLabel={t('wanted.matches.contactAbout', { title })}
-            busy={chat.isPending}
-            onPress={() => chat.mutate(undefined)}
             style={styles.action}
           />
         )}

@@ -1,13 +1,14 @@
 import type { Handover, Post } from '@giveaway/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Button, Row } from '../../components';
+import { Button, type ButtonProps } from '../../components';
 import { useT } from '../../libs/i18n';
 import { useApiQuery } from '../../services/api';
 import { useMe } from '../../stores/session.store';
+import { ButtonRow } from '../Handover/ButtonRow';
 import { HandoverActions } from '../Handover/HandoverActions';
-import { GotItSheet } from './GotItSheet';
+import { HandoverSheet } from '../Handover/HandoverSheet';
+import { finishLabel, useHandover } from '../Handover/useHandover';
 import { IHaveThisSheet } from './IHaveThisSheet';
 
 interface ActionsProps {
@@ -15,7 +16,7 @@ interface ActionsProps {
   handover?: Handover;
 }
 
-function MatchesButton({ post }: ActionsProps): ReactElement {
+function useMatchesButton(post: Post): ButtonProps {
   const t = useT();
   const navigation = useNavigation();
   const alerts = useApiQuery('alerts').data?.items;
@@ -31,41 +32,24 @@ function MatchesButton({ post }: ActionsProps): ReactElement {
     else navigation.navigate('Matches');
   }
 
-  return (
-    <Button
-      small
-      variant="outline"
-      label={lacksAlert ? t('wanted.own.addAlert') : t('wanted.matches.title') + count}
-      onPress={open}
-      style={styles.grow}
-    />
-  );
+  const label = lacksAlert ? t('wanted.own.addAlert') : t('wanted.matches.title') + count;
+  return { label, onPress: open };
 }
 
 function SeekerActions({ post, handover }: ActionsProps): ReactElement {
   const t = useT();
   const navigation = useNavigation();
   const [closing, setClosing] = useState(false);
+  const matches = useMatchesButton(post);
+  const offers = {
+    label: t('wanted.own.offers') + (handover ? ` (${handover.replyCount})` : ''),
+    onPress: () => navigation.navigate('Replies', { postId: post.id }),
+  };
   return (
     <>
-      <Row style={styles.wrap}>
-        <Button
-          small
-          variant="outline"
-          label={t('wanted.own.offers') + (handover ? ` (${handover.replyCount})` : '')}
-          onPress={() => navigation.navigate('Replies', { postId: post.id })}
-          style={styles.grow}
-        />
-        <MatchesButton post={post} />
-      </Row>
-      <Button icon="check" label={t('wanted.own.gotIt')} onPress={() => setClosing(true)} />
-      {closing && (
-        <GotItSheet
-          postId={post.id}
-          giverId={post.reservedForId}
-          onClose={() => setClosing(false)}
-        />
-      )}
+      <ButtonRow buttons={[offers, matches]} />
+      <Button icon="check" label={finishLabel(post)} onPress={() => setClosing(true)} />
+      <HandoverSheet post={post} visible={closing} onClose={() => setClosing(false)} />
     </>
   );
 }
@@ -81,7 +65,7 @@ function GiverActions({ post, handover }: ActionsProps): ReactElement {
         <Button
           small
           variant="outline"
-          label={t('wanted.have.openChat')}
+          label={t('handover.openChat')}
           onPress={() => navigation.navigate('Chat', { conversationId })}
         />
       )}
@@ -98,7 +82,7 @@ function GiverActions({ post, handover }: ActionsProps): ReactElement {
 /** The pinned actions of a Wanted post. Once it is settled, they are those of any handover. */
 export function WantedActions({ post }: { post: Post }): ReactElement {
   const isMine = useMe().id === post.ownerId;
-  const handover = useApiQuery('getHandover', { params: { id: post.id } }).data;
+  const handover = useHandover(post);
   const isOpen = post.status === 'active' && !post.expired;
   if (isMine && (isOpen || post.status === 'reserved')) {
     return <SeekerActions post={post} handover={handover} />;
@@ -109,5 +93,3 @@ export function WantedActions({ post }: { post: Post }): ReactElement {
     <HandoverActions post={post} />
   );
 }
-
-const styles = StyleSheet.create({ wrap: { flexWrap: 'wrap' }, grow: { flexGrow: 1 } });

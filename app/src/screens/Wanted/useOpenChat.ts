@@ -16,7 +16,7 @@ async function sendFirst(conversationId: string, body: NewMessage): Promise<void
 /** Opens my chat about a post, after sending a first message if one is given. */
 export function useOpenChat(
   postId: string,
-  onOpened?: () => void,
+  onOpened: () => void,
 ): UseMutationResult<string, ApiError, NewMessage | undefined> {
   const navigation = useNavigation();
   return useMutation({
@@ -26,7 +26,7 @@ export function useOpenChat(
       return id;
     },
     onSuccess(conversationId) {
-      onOpened?.();
+      onOpened();
       navigation.navigate('Chat', { conversationId });
     },
     onSettled: () => void invalidate('conversations', 'getHandover'),
