@@ -30,11 +30,14 @@ export function countUnsent(): number {
 }
 
 useSession.subscribe(({ me }, before) => {
-  if (before.me && !me) leaving = Promise.allSettled([closeCache?.(), forgetToken()]);
+  if (me || !before.me) return;
+  leaving = Promise.allSettled([closeCache?.(), forgetToken()]);
+  closeCache = undefined;
 });
 
 async function enter(me: Me): Promise<void> {
-  closeCache = await openCache(me.id);
+  // A background task may have restored the session before any screen did.
+  closeCache ??= await openCache(me.id);
   useSession.setState({ me, endedBy: null });
 }
 
@@ -65,10 +68,12 @@ export async function updateMe(body: Input<'updateMe'>['body']): Promise<Me> {
   return me;
 }
 
-/** Removes the account from this device, once the server has ended its session. */
-export async function forgetAccount(): Promise<void> {
-  const { me } = useSession.getState();
-  if (me) await Promise.allSettled([...accountData].map(async data => data.wipe(me.id)));
+/**
+ * Removes an account from this device, once the server has ended its session. Read the id before
+ * that call: the socket may report the end, and clear `me`, ahead of the answer.
+ */
+export async function forgetAccount(id = useSession.getState().me?.id): Promise<void> {
+  if (id) await Promise.allSettled([...accountData].map(async data => data.wipe(id)));
   useSession.setState({ me: null, endedBy: null });
   await leaving;
 }

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
-import { newcomer, openApp, press, pressHardwareBack, user } from '../support/app';
+import { newcomer, openApp, press, pressHardwareBack, setConnected, user } from '../support/app';
 
 test('setup takes a name, a home, a radius and consent, and leads to Home', async () => {
   const ada = await newcomer();
@@ -52,4 +52,21 @@ test('setup resumes where it stopped, and stepping back does not move the home',
 
   await screen.findByText('Stay safe, be kind');
   expect(await ada.api('getMe')).toMatchObject({ homeLat, homeLng, setupComplete: false });
+});
+
+test('an avatar that could not be sent is tried again, and can be removed', async () => {
+  const ada = await newcomer();
+  await openApp({ as: ada });
+  await press('Add a photo');
+  await setConnected(false);
+  await press(/gallery/i);
+  await screen.findByText('Upload failed – retry');
+  await setConnected(true);
+  await press('Upload failed – retry');
+  await screen.findByRole('button', { name: 'Change photo', busy: false });
+  expect((await ada.api('getMe')).avatarKey).toEqual(expect.any(String));
+
+  await press('Remove photo');
+  await screen.findByText('Add a photo');
+  expect((await ada.api('getMe')).avatarKey).toBeNull();
 });

@@ -3,6 +3,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { confirm } from '../../components/confirm';
 import { api } from '../../services/api';
 import { countUnsent, forgetAccount } from '../../services/session.service';
+import { useMe } from '../../stores/session.store';
 import { t } from '../i18n';
 
 function mayLoseUnsent(count: number): Promise<boolean> {
@@ -18,12 +19,13 @@ function mayLoseUnsent(count: number): Promise<boolean> {
 export function useSignOut(
   route: 'signOut' | 'signOutEverywhere' = 'signOut',
 ): UseMutationResult<void, ApiError, void> {
+  const { id } = useMe();
   return useMutation({
     async mutationFn() {
       const unsent = countUnsent();
       if (unsent > 0 && !(await mayLoseUnsent(unsent))) return;
       await api(route);
-      await forgetAccount();
+      await forgetAccount(id);
     },
   });
 }

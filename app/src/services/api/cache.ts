@@ -14,6 +14,7 @@ import { isRefusal } from './errors';
 /** Raise it when a saved answer's shape changes: older caches are then dropped. */
 const VERSION = '1';
 const SAVED_PATHS = /^\/(feed|me\/posts|me\/groups|groups|posts\/:id|conversations.*)$/;
+const SEARCH_FIELDS = ['q', 'type', 'category'];
 // Android cannot read back an entry of more than 2 MB.
 const SAVED_QUERIES = 40;
 const SAVED_PAGES = 2;
@@ -52,12 +53,12 @@ export async function wipeCachedContent(): Promise<void> {
 }
 
 function worthSaving({ queryKey: key, state }: Query): boolean {
-  const [name, input] = key as [RouteName, { query?: { q?: string } }?];
+  const [name, { query = {} } = {}] = key as [RouteName, AnyInput?];
+  const isSearch = Object.entries(query).some(
+    ([field, value]) => value && SEARCH_FIELDS.includes(field),
+  );
   return (
-    state.data !== undefined &&
-    name in routes &&
-    SAVED_PATHS.test(routes[name].path) &&
-    !input?.query?.q
+    state.data !== undefined && name in routes && SAVED_PATHS.test(routes[name].path) && !isSearch
   );
 }
 
