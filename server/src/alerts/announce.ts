@@ -155,6 +155,21 @@ export async function dropLapsedReasons(tx: Tx, post: PostRow): Promise<void> {
     .execute();
 }
 
+/** People with the app open come first: the others cannot tell a second's delay. */
+async function batchesOf(ctx: Context, alertSeqs: number[]): Promise<number[][]> {
+  const alerts = await ctx.db
+    .selectFrom('alerts')
+    .select(['seq', 'userId'])
+    .where(isAmong(ctx.engine, sql`seq`, alertSeqs))
+    .execute();
+  const batches: number[][] = [];
+  for (const listening of [true, false]) {
+    const queue = alerts.filter(alert => ctx.sockets.countOf(alert.userId) > 0 === listening);
+    while (queue.length > 0) batches.push(queue.splice(0, BATCH).map(alert => alert.seq));
+  }
+  return batches;
+}
+
 /** Lists a post for everyone whose alert it matches, and notifies each of them once at most. */
 export async function announcePost(ctx: Context, postSeq: number): Promise<void> {
   const post = await ctx.db
@@ -165,9 +180,7 @@ export async function announcePost(ctx: Context, postSeq: number): Promise<void>
   if (!post?.listed) return;
   const matchedAt = ctx.now();
   const pending = await matchingAlerts(ctx, post);
-  const queue = [...pending.keys()];
-  while (queue.length > 0) {
-    const batch = queue.splice(0, BATCH);
+  for (const batch of await batchesOf(ctx, [...pending.keys()])) {
     const done = await ctx.transact(async tx => {
       const hits = await validHits(tx, { post, pending, matchedAt }, batch);
       await announce(tx, post, hits);
