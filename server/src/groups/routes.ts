@@ -1,3 +1,42 @@
 import type { Api } from '../http/api';
+import { announceGroupPosts } from './announce';
+import { approveMember, askToJoin, createGroup, nameAdmin } from './joining';
+import { removeMember } from './leaving';
+import { listGroupPosts, listMembers, listMyGroups, searchGroups, showGroup } from './queries';
 
-export function registerGroups(_api: Api): void {}
+const SEAT_ACTIONS = [
+  ['approveMember', approveMember],
+  ['removeMember', removeMember],
+  ['nameAdmin', nameAdmin],
+] as const;
+
+export function registerGroups({ ctx, route }: Api): void {
+  route('myGroups', ({ viewer, query }) => listMyGroups(ctx, viewer.id, query));
+  route('groups', ({ viewer, query }) => searchGroups(ctx, viewer.id, query));
+  route('getGroup', ({ viewer, params }) => showGroup(ctx, viewer.id, params.id));
+  route('groupPosts', ({ viewer, params, query }) => listGroupPosts(ctx, viewer, params.id, query));
+  route('groupMembers', ({ viewer, params, query }) =>
+    listMembers(ctx, viewer.id, params.id, query),
+  );
+
+  route('createGroup', ({ viewer, body }) =>
+    ctx.transact(async tx => showGroup(tx, viewer.id, await createGroup(tx, viewer.id, body))),
+  );
+
+  route('joinGroup', ({ viewer, params, body }) =>
+    ctx.transact(async tx => {
+      const { id } = await showGroup(tx, viewer.id, params.id);
+      await askToJoin(tx, id, viewer.id, body.message);
+      return showGroup(tx, viewer.id, id);
+    }),
+  );
+
+  for (const [name, act] of SEAT_ACTIONS) {
+    route(name, async ({ viewer, params: { id: groupId, userId } }) => {
+      await ctx.transact(tx => act(tx, { groupId, userId, actorId: viewer.id }));
+      return { ok: true } as const;
+    });
+  }
+
+  announceGroupPosts(ctx);
+}

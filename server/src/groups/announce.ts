@@ -1,0 +1,51 @@
+import { sql } from 'kysely';
+import { notify } from '../notifications/notify';
+import type { Context } from '../platform/context';
+import { signal } from '../platform/signal';
+import type { Tx } from '../platform/transaction';
+import { postChanged } from '../posts/lifecycle';
+import { postListedFor } from '../visibility/posts';
+import { isActiveUser } from '../visibility/people';
+
+/** Small enough that a large group never keeps other requests waiting. */
+const BATCH = 50;
+
+interface Announcement {
+  postId: string;
+  afterSeq: number;
+}
+
+const announcePost = signal<Announcement>('groups.announcePost');
+
+async function announceBatch(tx: Tx, { postId, afterSeq }: Announcement): Promise<void> {
+  const member = sql.ref<string>('memberships.userId');
+  const readers = await tx.db
+    .selectFrom('posts')
+    .innerJoin('memberships', 'memberships.groupId', 'posts.groupId')
+    .select(['memberships.seq', 'memberships.userId', 'memberships.groupId', 'posts.ownerId'])
+    .where('posts.id', '=', postId)
+    .where('memberships.status', '=', 'member')
+    .where('memberships.seq', '>', afterSeq)
+    .whereRef('memberships.userId', '<>', 'posts.ownerId')
+    .where(isActiveUser(member))
+    .where(postListedFor(member, tx.now()))
+    .orderBy('memberships.seq')
+    .limit(BATCH)
+    .execute();
+  for (const { userId, groupId, ownerId: actorId } of readers) {
+    const onceKey = `groupPost:${postId}`;
+    await notify(tx, { userId, kind: 'groupPost', actorId, groupId, postId, onceKey });
+  }
+  const last = readers[BATCH - 1];
+  if (last) await tx.enqueue(announcePost, { postId, afterSeq: last.seq });
+}
+
+export function announceGroupPosts(ctx: Context): void {
+  ctx.events.on(postChanged, async ({ before, after }, tx) => {
+    if (!before && after.groupId) await tx.enqueue(announcePost, { postId: after.id, afterSeq: 0 });
+  });
+  ctx.jobs.handle(announcePost, async announcement => {
+    await ctx.transact(tx => announceBatch(tx, announcement));
+    await new Promise(setImmediate);
+  });
+}

@@ -1,0 +1,107 @@
+import { randomUUID } from 'node:crypto';
+import { ApiError, DAY_MS, type Received } from '@giveaway/core';
+import { spellingOf } from '@giveaway/core/words';
+import { sql } from 'kysely';
+import { notify } from '../notifications/notify';
+import { found, isRepeat } from '../platform/records';
+import type { Scope, Tx } from '../platform/transaction';
+import { personVisibleTo } from '../visibility/people';
+import { changeSeat, requireAdmin, seatOf } from './membership';
+
+const GROUPS_PER_PERSON = 50;
+
+/** An admin's action on one person. */
+export interface SeatAction {
+  groupId: string;
+  actorId: string;
+  userId: string;
+}
+
+async function requireRoom({ db }: Scope, userId: string): Promise<void> {
+  const { count } = await db
+    .selectFrom('memberships')
+    .select(seat => seat.fn.countAll<number>().as('count'))
+    .where('userId', '=', userId)
+    .where('status', '<>', 'removed')
+    .executeTakeFirstOrThrow();
+  if (count >= GROUPS_PER_PERSON) throw new ApiError('group_limit');
+}
+
+export async function createGroup(
+  tx: Tx,
+  userId: string,
+  { id = randomUUID(), name, kind, description = '' }: Received<'createGroup', 'body'>,
+): Promise<string> {
+  const founder = await tx.db
+    .selectFrom('memberships')
+    .select('userId')
+    .where('groupId', '=', id)
+    .orderBy('seq')
+    .limit(1)
+    .executeTakeFirst();
+  if (isRepeat(founder?.userId, userId)) return id;
+  await requireRoom(tx, userId);
+
+  const createdAt = tx.now();
+  const created = await tx.db
+    .insertInto('groups')
+    .values({ id, name, nameKey: spellingOf(name), kind, description, memberCount: 1, createdAt })
+    .onConflict(conflict => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (!created) throw new ApiError('id_taken', 'id');
+  await tx.db
+    .insertInto('memberships')
+    .values({ groupId: id, userId, status: 'member', isAdmin: 1, createdAt })
+    .execute();
+  return id;
+}
+
+export async function askToJoin(
+  tx: Tx,
+  groupId: string,
+  userId: string,
+  message = '',
+): Promise<void> {
+  const seat = await seatOf(tx, groupId, userId);
+  if (seat && seat.status !== 'removed') return;
+  await requireRoom(tx, userId);
+  // A fresh row goes to the end of the queue.
+  if (seat) await tx.db.deleteFrom('memberships').where('seq', '=', seat.seq).execute();
+  await tx.db
+    .insertInto('memberships')
+    .values({ groupId, userId, status: 'pending', message, createdAt: tx.now() })
+    .execute();
+
+  const admins = await tx.db
+    .selectFrom('memberships')
+    .select('userId')
+    .where('groupId', '=', groupId)
+    .where('isAdmin', '=', 1)
+    .where(personVisibleTo(sql.ref('memberships.userId'), userId))
+    .execute();
+  // Asking and withdrawing over and over rings the admins once a day.
+  const onceKey = `groupRequest:${groupId}:${userId}:${Math.floor(tx.now() / DAY_MS)}`;
+  for (const admin of admins) {
+    await notify(tx, { ...admin, kind: 'groupRequest', actorId: userId, groupId, onceKey });
+  }
+}
+
+export async function approveMember(tx: Tx, action: SeatAction): Promise<void> {
+  const { groupId, actorId, userId } = action;
+  await requireAdmin(tx, groupId, actorId);
+  const seat = found(await seatOf(tx, groupId, userId));
+  if (seat.status === 'member') return;
+  if (seat.status !== 'pending') throw new ApiError('wrong_state');
+  await changeSeat(tx, seat, { status: 'member' });
+  await notify(tx, { userId, groupId, kind: 'groupApproved' });
+}
+
+export async function nameAdmin(tx: Tx, { groupId, actorId, userId }: SeatAction): Promise<void> {
+  await requireAdmin(tx, groupId, actorId);
+  const seat = found(await seatOf(tx, groupId, userId));
+  if (seat.status !== 'member') throw new ApiError('wrong_state');
+  if (seat.isAdmin) return;
+  await changeSeat(tx, seat, { isAdmin: 1 });
+  await notify(tx, { userId, groupId, kind: 'groupAdmin' });
+}

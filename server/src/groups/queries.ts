@@ -1,0 +1,141 @@
+import type { Group, Membership, Page, Post, Received } from '@giveaway/core';
+import { spellingOf } from '@giveaway/core/words';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { PERSON_COLUMNS, toPerson } from '../accounts/person';
+import type { Tables } from '../db/database';
+import type { GroupRow, MembershipRow } from '../db/tables/groups';
+import { found, isoTime, PAGE_PROBE, seqBefore, toPage } from '../platform/records';
+import type { Scope } from '../platform/transaction';
+import { selectPosts, toPost, type Onlooker } from '../posts/queries';
+import { personVisibleTo } from '../visibility/people';
+import { postListedFor } from '../visibility/posts';
+import { requireAdmin, requireMember, seatOf } from './membership';
+
+function selectSeats(
+  { db }: Scope,
+  viewerId: string,
+  groupId: string,
+): SelectQueryBuilder<Tables, 'memberships', object> {
+  return db
+    .selectFrom('memberships')
+    .where('memberships.groupId', '=', groupId)
+    .where(personVisibleTo(sql.ref('memberships.userId'), viewerId));
+}
+
+async function toGroup(
+  scope: Scope,
+  viewerId: string,
+  { id, name, kind, description, memberCount }: GroupRow,
+  seat?: Pick<MembershipRow, 'status' | 'isAdmin'>,
+): Promise<Group> {
+  const seats = selectSeats(scope, viewerId, id);
+  const admins =
+    seat?.status === 'member' ? await seats.select('userId').where('isAdmin', '=', 1).execute() : [];
+  const pending = seat?.isAdmin
+    ? await seats
+        .select(row => row.fn.countAll<number>().as('count'))
+        .where('status', '=', 'pending')
+        .executeTakeFirst()
+    : undefined;
+  return {
+    id,
+    name,
+    kind,
+    description,
+    memberCount,
+    myStatus: seat?.status ?? null,
+    adminIds: admins.map(admin => admin.userId),
+    pendingCount: pending?.count ?? 0,
+  };
+}
+
+/** A group whose last member deleted their account has nobody to answer for it, and is gone. */
+function selectGroups({ db }: Scope): SelectQueryBuilder<Tables, 'groups', GroupRow> {
+  return db.selectFrom('groups').selectAll('groups').where('memberCount', '>', 0);
+}
+
+export async function showGroup(scope: Scope, viewerId: string, id: string): Promise<Group> {
+  const group = found(await selectGroups(scope).where('id', '=', id).executeTakeFirst());
+  return toGroup(scope, viewerId, group, await seatOf(scope, id, viewerId));
+}
+
+export async function listMyGroups(
+  scope: Scope,
+  viewerId: string,
+  { status }: Received<'myGroups', 'query'>,
+): Promise<Page<Group>> {
+  const rows = await selectGroups(scope)
+    .innerJoin('memberships', 'memberships.groupId', 'groups.id')
+    .select(['memberships.status', 'memberships.isAdmin'])
+    .where('memberships.userId', '=', viewerId)
+    .where('memberships.status', 'in', status ? [status] : ['member', 'pending'])
+    .orderBy('groups.nameKey')
+    .execute();
+  const items = await Promise.all(rows.map(row => toGroup(scope, viewerId, row, row)));
+  return { items, nextCursor: null };
+}
+
+export async function searchGroups(
+  scope: Scope,
+  viewerId: string,
+  { q = '', cursor }: Received<'groups', 'query'>,
+): Promise<Page<Group>> {
+  const patterns = q.split(' ').map(word => `%${spellingOf(word).replace(/[!%_]/g, '!$&')}%`);
+  const rows = await selectGroups(scope)
+    .leftJoin('memberships', seat =>
+      seat.onRef('memberships.groupId', '=', 'groups.id').on('memberships.userId', '=', viewerId),
+    )
+    .select(['memberships.status', 'memberships.isAdmin'])
+    .where(all => all.and(patterns.map(word => sql<boolean>`"nameKey" like ${word} escape '!'`)))
+    .where('groups.seq', '<', seqBefore(cursor))
+    .orderBy('groups.seq', 'desc')
+    .limit(PAGE_PROBE)
+    .execute();
+  const { items, nextCursor } = toPage(rows, ({ status, isAdmin, ...group }) =>
+    toGroup(scope, viewerId, group, status ? { status, isAdmin: isAdmin ?? 0 } : undefined),
+  );
+  return { items: await Promise.all(items), nextCursor };
+}
+
+export async function listMembers(
+  scope: Scope,
+  viewerId: string,
+  groupId: string,
+  { status = 'member', cursor }: Received<'groupMembers', 'query'>,
+): Promise<Page<Membership>> {
+  await (status === 'pending' ? requireAdmin : requireMember)(scope, groupId, viewerId);
+  const rows = await selectSeats(scope, viewerId, groupId)
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .select([...PERSON_COLUMNS, 'seq', 'isAdmin', 'message', 'memberships.createdAt'])
+    .where('memberships.status', '=', status)
+    .where('seq', '>', Number(cursor ?? 0))
+    .orderBy('seq')
+    .limit(PAGE_PROBE)
+    .execute();
+  return toPage(rows, row => ({
+    groupId,
+    userId: row.id,
+    user: toPerson(row),
+    status,
+    isAdmin: row.isAdmin === 1,
+    message: row.message,
+    createdAt: isoTime(row.createdAt),
+  }));
+}
+
+export async function listGroupPosts(
+  scope: Scope,
+  viewer: Onlooker,
+  groupId: string,
+  { status, cursor }: Received<'groupPosts', 'query'>,
+): Promise<Page<Post>> {
+  await (status === 'hidden' ? requireAdmin : requireMember)(scope, groupId, viewer.id);
+  const rows = await selectPosts(scope)
+    .where('posts.groupId', '=', groupId)
+    .where(postListedFor(viewer.id, scope.now()))
+    .where('posts.seq', '<', seqBefore(cursor))
+    .orderBy('posts.seq', 'desc')
+    .limit(PAGE_PROBE)
+    .execute();
+  return toPage(rows, row => toPost(row, viewer, scope.now()));
+}
