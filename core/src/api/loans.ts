@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { id, idParams, pageOf, pageQuery, refusal, timestamp } from '../fields';
 import { DAY_MS } from '../limits';
 import { personSchema } from './accounts';
+import type { Post } from './posts';
 import type { RouteTable } from './route';
 
 export const LOAN_STATUSES = ['requested', 'active', 'returned', 'cancelled'] as const;
@@ -14,6 +15,11 @@ export type LoanPeriod = z.infer<typeof periodSchema>;
 /** Both dates count, so a loan from Monday to Monday lasts eight days. */
 export function loanDays({ startDate, endDate }: LoanPeriod): number {
   return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS + 1;
+}
+
+/** A thing that is out can be asked for again, for later days. */
+export function takesLoanRequests(post: Pick<Post, 'type' | 'status' | 'expired'>): boolean {
+  return post.type === 'lend' && !post.expired && ['active', 'reserved', 'lent'].includes(post.status);
 }
 
 export const loanSchema = periodSchema.extend({

@@ -1,12 +1,18 @@
 import * as z from 'zod';
 import { id, idParams, line, pageOf, pageQuery, refusal, timestamp } from '../fields';
 import { LIMITS } from '../limits';
+import type { PostType } from '../vocabulary';
 import { personSchema } from './accounts';
 import { postSchema } from './posts';
 import type { RouteTable } from './route';
 
 export const SWAP_STATUSES = ['pending', 'accepted', 'declined', 'withdrawn'] as const;
 export type SwapStatus = (typeof SWAP_STATUSES)[number];
+
+/** Things that change hands for good, on either side of a swap. */
+export function isSwappable(type: PostType): boolean {
+  return type === 'swap' || type === 'give';
+}
 
 export const swapProposalSchema = z.object({
   id: z.string(),

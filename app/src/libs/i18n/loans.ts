@@ -1,3 +1,42 @@
 import { defineTexts } from './define';
 
-export const loans = defineTexts({}, {});
+export const loans = defineTexts(
+  {
+    period_one: 'Can be borrowed for {{count}} day',
+    period_other: 'Can be borrowed for up to {{count}} days',
+    request: 'Request loan',
+    firstDay: 'First day',
+    lastDay: 'Last day',
+    days_one: '{{count}} day',
+    days_other: '{{count}} days',
+    send: 'Send request',
+    loanTo: 'Loan to {{name}}',
+    yourLoan: 'Your loan',
+    status: { requested: 'Waiting for an answer', accepted: 'Accepted', active: 'On loan', returned: 'Returned', cancelled: 'Cancelled' },
+    accept: 'Accept',
+    decline: 'Decline',
+    start: 'Start loan',
+    startHint: 'Start the loan when you hand the thing over.',
+    return: 'Mark returned',
+    cancel: 'Cancel loan',
+  },
+  {
+    period_one: 'Für {{count}} Tag auszuleihen',
+    period_other: 'Für bis zu {{count}} Tage auszuleihen',
+    request: 'Ausleihe anfragen',
+    firstDay: 'Erster Tag',
+    lastDay: 'Letzter Tag',
+    days_one: '{{count}} Tag',
+    days_other: '{{count}} Tage',
+    send: 'Anfrage senden',
+    loanTo: 'Ausleihe an {{name}}',
+    yourLoan: 'Deine Ausleihe',
+    status: { requested: 'Wartet auf Antwort', accepted: 'Zugesagt', active: 'Verliehen', returned: 'Zurückgegeben', cancelled: 'Abgesagt' },
+    accept: 'Zusagen',
+    decline: 'Ablehnen',
+    start: 'Ausleihe beginnen',
+    startHint: 'Beginne die Ausleihe, wenn du die Sache übergibst.',
+    return: 'Ist zurück',
+    cancel: 'Absagen',
+  },
+);

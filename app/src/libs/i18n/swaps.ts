@@ -1,3 +1,40 @@
 import { defineTexts } from './define';
 
-export const swaps = defineTexts({}, {});
+export const swaps = defineTexts(
+  {
+    wants: 'Wants in exchange',
+    propose: 'Propose swap',
+    choose: 'What do you offer?',
+    somethingElse: 'Something else',
+    offer: 'Your offer',
+    send: 'Send proposal',
+    offers: '{{name}} offers a swap',
+    youOffer: 'You offer a swap',
+    gone: 'This post is no longer available',
+    status: { pending: 'Waiting for an answer', accepted: 'Accepted', declined: 'Declined', withdrawn: 'Withdrawn' },
+    accept: 'Accept',
+    decline: 'Decline',
+    withdraw: 'Withdraw',
+    deletedUser: 'Deleted user',
+    chat: 'Open chat',
+    more: 'Show more',
+  },
+  {
+    wants: 'Im Tausch gesucht',
+    propose: 'Tausch vorschlagen',
+    choose: 'Was bietest du an?',
+    somethingElse: 'Etwas anderes',
+    offer: 'Dein Angebot',
+    send: 'Vorschlag senden',
+    offers: '{{name}} bietet einen Tausch an',
+    youOffer: 'Du bietest einen Tausch an',
+    gone: 'Dieser Beitrag ist nicht mehr verfügbar',
+    status: { pending: 'Wartet auf Antwort', accepted: 'Angenommen', declined: 'Abgelehnt', withdrawn: 'Zurückgezogen' },
+    accept: 'Annehmen',
+    decline: 'Ablehnen',
+    withdraw: 'Zurückziehen',
+    deletedUser: 'Gelöschte Person',
+    chat: 'Chat öffnen',
+    more: 'Mehr zeigen',
+  },
+);

@@ -1,5 +1,50 @@
 import type { Post } from '@giveaway/core';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Button, Column, confirm, InlineError, MenuRow, toast } from '../../components';
+import { useT } from '../../libs/i18n';
+import { useApiMutation, useApiQuery } from '../../services/api';
+import { useMe } from '../../stores/session.store';
 
-export function GroupPostTools(_props: { post: Post }): null {
-  return null;
+function Tools({ post, groupId }: { post: Post; groupId: string }): ReactElement | null {
+  const t = useT();
+  const me = useMe();
+  const navigation = useNavigation();
+  const { data: group } = useApiQuery('getGroup', { params: { id: groupId } });
+  const hide = useApiMutation('hideGroupPost', {
+    onSuccess: () => {
+      toast(t('groups.wasHidden'));
+      navigation.goBack();
+    },
+  });
+  if (!group) return null;
+
+  async function askAndHide(): Promise<void> {
+    const agreed = await confirm({
+      title: t('groups.hideQuestion'),
+      message: t('groups.hideHint'),
+      confirmLabel: t('groups.hideConfirm'),
+      destructive: true,
+    });
+    if (agreed) hide.mutate({ params: { id: groupId, postId: post.id } });
+  }
+
+  return (
+    <Column gap="sm">
+      <MenuRow
+        icon="lock-outline"
+        label={t('groups.onlyFor', { name: group.name })}
+        onPress={() => navigation.navigate('Group', { groupId })}
+      />
+      {group.adminIds.includes(me.id) && post.ownerId !== me.id && (
+        <Button small variant="danger" label={t('groups.hide')} busy={hide.isPending} onPress={askAndHide} />
+      )}
+      <InlineError error={hide.error} />
+    </Column>
+  );
+}
+
+/** Names the group that a post is for, and lets that group's admins hide it. */
+export function GroupPostTools({ post }: { post: Post }): ReactElement | null {
+  return post.groupId ? <Tools post={post} groupId={post.groupId} /> : null;
 }

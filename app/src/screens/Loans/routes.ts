@@ -1,5 +1,9 @@
 import type { FeatureRoutes } from '../../navigation/define';
 
-export type LoansParams = Record<never, never>;
+export type LoansParams = {
+  RequestLoan: { postId: string };
+};
 
-export const loansRoutes: FeatureRoutes<LoansParams> = {};
+export const loansRoutes: FeatureRoutes<LoansParams> = {
+  RequestLoan: { path: 'posts/:postId/loan', load: () => import('./RequestLoanScreen') },
+};

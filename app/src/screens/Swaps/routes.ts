@@ -1,5 +1,9 @@
 import type { FeatureRoutes } from '../../navigation/define';
 
-export type SwapsParams = Record<never, never>;
+export type SwapsParams = {
+  ProposeSwap: { postId: string };
+};
 
-export const swapsRoutes: FeatureRoutes<SwapsParams> = {};
+export const swapsRoutes: FeatureRoutes<SwapsParams> = {
+  ProposeSwap: { path: 'posts/:postId/swap', load: () => import('./ProposeSwapScreen') },
+};

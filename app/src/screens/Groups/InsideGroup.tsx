@@ -1,0 +1,36 @@
+import type { Group } from '@giveaway/core';
+import { useState, type ReactElement } from 'react';
+import { Screen, Tabs } from '../../components';
+import { useT } from '../../libs/i18n';
+import { useMe } from '../../stores/session.store';
+import { GroupPosts } from './GroupPosts';
+import { HiddenPosts } from './HiddenPosts';
+import { JoinRequests } from './JoinRequests';
+import { Members } from './Members';
+
+const panels = { posts: GroupPosts, members: Members, requests: JoinRequests, hidden: HiddenPosts };
+type Tab = keyof typeof panels;
+
+export function InsideGroup({ group }: { group: Group }): ReactElement {
+  const t = useT();
+  const isAdmin = group.adminIds.includes(useMe().id);
+  const offered: Tab[] = isAdmin ? ['posts', 'members', 'requests', 'hidden'] : ['posts', 'members'];
+  const [chosen, choose] = useState<Tab>(group.pendingCount > 0 ? 'requests' : 'posts');
+  const tab = offered.includes(chosen) ? chosen : 'posts';
+  const Panel = panels[tab];
+
+  return (
+    <Screen title={group.name}>
+      <Tabs
+        value={tab}
+        onChange={choose}
+        tabs={offered.map(key => ({
+          key,
+          label: t(`groups.tabs.${key}`),
+          badge: key === 'requests' ? group.pendingCount : 0,
+        }))}
+      />
+      <Panel group={group} />
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import { joinRequestSchema, type Group } from '@giveaway/core';
+import type { ReactElement } from 'react';
+import { Banner, Button, InlineError, Screen, TextField } from '../../components';
+import { useDiscardGuard } from '../../libs/hooks/useDiscardGuard';
+import { useForm } from '../../libs/hooks/useForm';
+import { useT } from '../../libs/i18n';
+import { useApiMutation } from '../../services/api';
+import { useMe } from '../../stores/session.store';
+import { GroupSummary } from './GroupSummary';
+
+export function OutsideGroup({ group }: { group: Group }): ReactElement {
+  const t = useT();
+  const me = useMe();
+  const { id } = group;
+  const waiting = group.myStatus === 'pending';
+  const form = useForm(joinRequestSchema, { message: '' });
+  useDiscardGuard(form.dirty);
+  const join = useApiMutation('joinGroup', { onSuccess: () => form.set({ message: '' }) });
+  const withdraw = useApiMutation('removeMember');
+
+  const action = waiting ? (
+    <Button
+      variant="outline"
+      label={t('groups.withdraw')}
+      busy={withdraw.isPending}
+      onPress={() => withdraw.mutate({ params: { id, userId: me.id } })}
+    />
+  ) : (
+    <Button label={t('groups.join')} busy={form.busy} onPress={form.submit(body => join.mutateAsync({ params: { id }, body }))} />
+  );
+
+  return (
+    <Screen
+      title={t('groups.group')}
+      scroll
+      footer={
+        <>
+          <InlineError error={waiting ? withdraw.error : form.error} />
+          {action}
+        </>
+      }
+    >
+      <GroupSummary group={group} />
+      {waiting ? (
+        <Banner icon="clock-outline" title={t('groups.asked')} text={t('groups.askedHint')} />
+      ) : (
+        <>
+          <Banner icon="lock-outline" text={t('groups.closed')} />
+          <TextField label={t('groups.message')} multiline {...form.field('message')} />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import { loanDays, newLoanSchema } from '@giveaway/core';
+import { lightFormat } from 'date-fns';
+import { useState, type ReactElement } from 'react';
+import { Button, DateField, InlineError, PostThumb, QueryView, RowCard, Screen } from '../../components';
+import { useForm } from '../../libs/hooks/useForm';
+import { useT } from '../../libs/i18n';
+import type { ScreenProps } from '../../navigation/types';
+import { useApiMutation, useApiQuery } from '../../services/api';
+import { newId } from '../../services/device.service';
+
+export default function RequestLoanScreen({ route, navigation }: ScreenProps<'RequestLoan'>): ReactElement {
+  const t = useT();
+  const params = { id: route.params.postId };
+  const today = lightFormat(new Date(), 'yyyy-MM-dd');
+  const [id] = useState(newId);
+  const post = useApiQuery('getPost', { params });
+  const form = useForm(newLoanSchema, { startDate: today, endDate: '' });
+  const { startDate, endDate } = form.values;
+  const days = loanDays(form.values);
+  const request = useApiMutation('requestLoan');
+  const send = form.submit(async period => {
+    const { conversationId } = await request.mutateAsync({ params, body: { ...period, id } });
+    navigation.replace('Chat', { conversationId });
+  });
+
+  return (
+    <Screen
+      title={t('loans.request')}
+      scroll
+      footer={
+        <>
+          <InlineError error={form.error} />
+          <Button label={t('loans.send')} busy={form.busy} onPress={send} />
+        </>
+      }
+    >
+      <QueryView query={post}>
+        {thing => (
+          <RowCard leading={<PostThumb post={thing} />} title={thing.title} status={t('loans.period', { count: thing.maxLendDays ?? 0 })} />
+        )}
+      </QueryView>
+      <DateField
+        label={t('loans.firstDay')}
+        value={startDate || null}
+        min={today}
+        error={form.errorOf('startDate')}
+        onChange={day => form.set({ startDate: day ?? '', endDate })}
+      />
+      <DateField
+        label={t('loans.lastDay')}
+        value={endDate || null}
+        min={startDate || today}
+        hint={days > 0 ? t('loans.days', { count: days }) : undefined}
+        error={form.errorOf('endDate')}
+        onChange={day => form.set({ endDate: day ?? '' })}
+      />
+    </Screen>
+  );
+}

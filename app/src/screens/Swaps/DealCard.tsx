@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { Badge, Button, Card, IconButton, InlineError, Row, Text, type IconName } from '../../components';
+import { useT } from '../../libs/i18n';
+
+export interface Step {
+  label: string;
+  second?: boolean;
+  call: {
+    mutate: (input: { params: { id: string } }) => void;
+    isPending: boolean;
+    error: unknown;
+    submittedAt: number;
+  };
+  offered: boolean;
+}
+
+interface DealCardProps {
+  id: string;
+  title: string;
+  icon: IconName;
+  status: string;
+  /** Every step, so that a refusal still shows after its button is gone. */
+  steps: Step[];
+  /** Given outside the chat, to link to it. */
+  conversationId?: string;
+  children: ReactNode;
+}
+
+/** A swap proposal or a loan, with the steps that the person can take next. */
+export function DealCard(props: DealCardProps): ReactElement {
+  const { id, title, icon, status, steps, conversationId, children } = props;
+  const t = useT();
+  const navigation = useNavigation();
+  const offered = steps.filter(step => step.offered);
+  const [latest] = steps.map(step => step.call).sort((a, b) => b.submittedAt - a.submittedAt);
+
+  return (
+    <Card role="group" aria-label={title}>
+      <Row>
+        <Text variant="cardTitle" style={{ flex: 1 }}>
+          {title}
+        </Text>
+        {conversationId && (
+          <IconButton icon="chat-outline" label={t('swaps.chat')} onPress={() => navigation.navigate('Chat', { conversationId })} />
+        )}
+      </Row>
+      {children}
+      <Badge icon={icon} label={status} />
+      <InlineError error={latest?.error} />
+      {offered.length > 0 && (
+        <Row style={{ flexWrap: 'wrap' }}>
+          {offered.map(({ label, second, call }) => (
+            <Button
+              key={label}
+              small
+              style={{ flexGrow: 1 }}
+              variant={second ? 'outline' : 'primary'}
+              label={label}
+              busy={call.isPending}
+              onPress={() => call.mutate({ params: { id } })}
+            />
+          ))}
+        </Row>
+      )}
+    </Card>
+  );
+}
