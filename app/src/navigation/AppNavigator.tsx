@@ -6,6 +6,7 @@ import { palettes, useScheme } from '../libs/theme';
 import { ReportHost } from '../screens/Safety/ReportHost';
 import { navigationRef } from '../services/navigation.service';
 import { useCrashReports } from '../services/signed-in/useCrashReports';
+import { useGroupAccess } from '../services/signed-in/useGroupAccess';
 import { useOutbox } from '../services/signed-in/useOutbox';
 import { usePush } from '../services/signed-in/usePush';
 import { useSocket } from '../services/signed-in/useSocket';
@@ -26,6 +27,7 @@ function WhileSignedIn(): null {
   useSocket();
   usePush();
   useCrashReports();
+  useGroupAccess();
   return null;
 }
 

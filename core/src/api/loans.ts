@@ -19,7 +19,9 @@ export function loanDays({ startDate, endDate }: LoanPeriod): number {
 
 /** A thing that is out can be asked for again, for later days. */
 export function takesLoanRequests(post: Pick<Post, 'type' | 'status' | 'expired'>): boolean {
-  return post.type === 'lend' && !post.expired && ['active', 'reserved', 'lent'].includes(post.status);
+  return (
+    post.type === 'lend' && !post.expired && ['active', 'reserved', 'lent'].includes(post.status)
+  );
 }
 
 export const loanSchema = periodSchema.extend({

@@ -82,6 +82,6 @@ export const swapRoutes = {
     ...onOne,
     method: 'POST',
     path: '/swap-proposals/:id/withdraw',
-    summary: 'For the proposer: take a proposal back, until the handover',
+    summary: 'For the proposer: take a pending proposal back',
   },
 } as const satisfies RouteTable;

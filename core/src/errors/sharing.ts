@@ -43,8 +43,8 @@ export const sharingErrors = {
   },
   offer_unavailable: {
     status: 409,
-    en: 'Only your own active give-away or swap posts can be offered.',
-    de: 'Du kannst nur eigene aktive Beiträge zum Verschenken oder Tauschen anbieten.',
+    en: 'The offered post must be an active give-away or swap post of the person who offers it.',
+    de: 'Anbieten lassen sich nur eigene aktive Beiträge zum Verschenken oder Tauschen.',
   },
   offer_not_visible: {
     status: 409,

@@ -1,4 +1,11 @@
-import type { Group, Membership, Page, Post, Received } from '@giveaway/core';
+import {
+  HIDING_KINDS,
+  type Group,
+  type Membership,
+  type Page,
+  type Post,
+  type Received,
+} from '@giveaway/core';
 import { spellingOf } from '@giveaway/core/words';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { PERSON_COLUMNS, toPerson } from '../accounts/person';
@@ -7,8 +14,8 @@ import type { GroupRow, MembershipRow } from '../db/tables/groups';
 import { found, isoTime, PAGE_PROBE, seqBefore, toPage } from '../platform/records';
 import type { Scope } from '../platform/transaction';
 import { selectPosts, toPost, type Onlooker } from '../posts/queries';
-import { personVisibleTo } from '../visibility/people';
-import { postListedFor } from '../visibility/posts';
+import { personVisibleTo, type Condition } from '../visibility/people';
+import { inAudience, postListedFor } from '../visibility/posts';
 import { requireAdmin, requireMember, seatOf } from './membership';
 
 function selectSeats(
@@ -30,7 +37,9 @@ async function toGroup(
 ): Promise<Group> {
   const seats = selectSeats(scope, viewerId, id);
   const admins =
-    seat?.status === 'member' ? await seats.select('userId').where('isAdmin', '=', 1).execute() : [];
+    seat?.status === 'member'
+      ? await seats.select('userId').where('isAdmin', '=', 1).execute()
+      : [];
   const pending = seat?.isAdmin
     ? await seats
         .select(row => row.fn.countAll<number>().as('count'))
@@ -123,6 +132,15 @@ export async function listMembers(
   }));
 }
 
+/** What a moderator hid as well is not an admin's to see or bring back. */
+function hiddenByAdmins(viewerId: string): Condition {
+  const standing = sql`select 1 from "moderationActions" as action
+    where action."targetId" = posts.id and action."undoneAt" is null`;
+  const otherKinds = sql.join(HIDING_KINDS.filter(kind => kind !== 'groupHide'));
+  return sql`(posts.status = 'hidden' and ${inAudience(viewerId)}
+    and not exists (${standing} and action.kind in (${otherKinds})))`;
+}
+
 export async function listGroupPosts(
   scope: Scope,
   viewer: Onlooker,
@@ -132,7 +150,7 @@ export async function listGroupPosts(
   await (status === 'hidden' ? requireAdmin : requireMember)(scope, groupId, viewer.id);
   const rows = await selectPosts(scope)
     .where('posts.groupId', '=', groupId)
-    .where(postListedFor(viewer.id, scope.now()))
+    .where(status === 'hidden' ? hiddenByAdmins(viewer.id) : postListedFor(viewer.id, scope.now()))
     .where('posts.seq', '<', seqBefore(cursor))
     .orderBy('posts.seq', 'desc')
     .limit(PAGE_PROBE)

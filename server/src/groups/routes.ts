@@ -1,7 +1,11 @@
 import type { Api } from '../http/api';
+import { signal } from '../platform/signal';
+import { accountDeleted } from '../safety/events';
 import { announceGroupPosts } from './announce';
 import { approveMember, askToJoin, createGroup, nameAdmin } from './joining';
-import { removeMember } from './leaving';
+import { leaveAllGroups, removeMember } from './leaving';
+import { memberLeft } from './membership';
+import { hideGroupPost, releaseInGroup, restoreGroupPost } from './posts';
 import { listGroupPosts, listMembers, listMyGroups, searchGroups, showGroup } from './queries';
 
 const SEAT_ACTIONS = [
@@ -9,6 +13,14 @@ const SEAT_ACTIONS = [
   ['removeMember', removeMember],
   ['nameAdmin', nameAdmin],
 ] as const;
+
+const POST_ACTIONS = [
+  ['hideGroupPost', hideGroupPost],
+  ['restoreGroupPost', restoreGroupPost],
+] as const;
+
+/** Broadcast. */
+const accessLost = signal<{ userId: string }>('group.accessLost');
 
 export function registerGroups({ ctx, route }: Api): void {
   route('myGroups', ({ viewer, query }) => listMyGroups(ctx, viewer.id, query));
@@ -38,5 +50,18 @@ export function registerGroups({ ctx, route }: Api): void {
     });
   }
 
+  for (const [name, act] of POST_ACTIONS) {
+    route(name, async ({ viewer, params: { id: groupId, postId } }) => {
+      await ctx.transact(tx => act(tx, { groupId, postId, actorId: viewer.id }));
+      return { ok: true } as const;
+    });
+  }
+
+  ctx.events.on(accountDeleted, ({ userId }, tx) => leaveAllGroups(tx, userId));
+  ctx.events.on(memberLeft, async ({ groupId, userId }, tx) => {
+    await releaseInGroup(tx, groupId, userId);
+    await tx.broadcast(accessLost, { userId });
+  });
+  ctx.bus.on(accessLost, ({ userId }) => ctx.sockets.send(userId, 'access:changed', {}));
   announceGroupPosts(ctx);
 }

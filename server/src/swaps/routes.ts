@@ -1,3 +1,41 @@
+import { memberLeft } from '../groups/membership';
 import type { Api } from '../http/api';
+import { postChanged } from '../posts/lifecycle';
+import { accountDeleted, userBlocked } from '../safety/events';
+import { acceptSwap, declineSwap, proposeSwap, withdrawSwap } from './proposals';
+import { listProposals, ownProposal, showProposal } from './queries';
+import { endSwapsOf, followPost } from './reactions';
 
-export function registerSwaps(_api: Api): void {}
+const ANSWERS = [
+  ['acceptSwap', acceptSwap],
+  ['declineSwap', declineSwap],
+  ['withdrawSwap', withdrawSwap],
+] as const;
+
+export function registerSwaps({ ctx, route }: Api): void {
+  route('getSwapProposal', ({ viewer, params }) => showProposal(ctx, viewer, params.id));
+  route('swapProposals', ({ viewer, params, query }) =>
+    listProposals(ctx, viewer, params.id, query.cursor),
+  );
+  route('proposeSwap', ({ viewer, params, body }) =>
+    ctx.transact(async tx =>
+      showProposal(tx, viewer, await proposeSwap(tx, viewer.id, params.id, body)),
+    ),
+  );
+
+  for (const [name, answer] of ANSWERS) {
+    route(name, ({ viewer, params }) =>
+      ctx.transact(async tx => {
+        await answer(tx, await ownProposal(tx, viewer.id, params.id), viewer.id);
+        return showProposal(tx, viewer, params.id);
+      }),
+    );
+  }
+
+  ctx.events.on(postChanged, followPost);
+  ctx.events.on(accountDeleted, ({ userId }, tx) => endSwapsOf(tx, userId));
+  ctx.events.on(memberLeft, ({ userId, groupId }, tx) => endSwapsOf(tx, userId, { groupId }));
+  ctx.events.on(userBlocked, ({ blockerId, blockedId }, tx) =>
+    endSwapsOf(tx, blockerId, { partnerId: blockedId }),
+  );
+}

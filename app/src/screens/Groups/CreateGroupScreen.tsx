@@ -9,10 +9,16 @@ import { useApiMutation } from '../../services/api';
 import { newId } from '../../services/device.service';
 import { groupIcons } from './groupLook';
 
-export default function CreateGroupScreen({ navigation }: ScreenProps<'CreateGroup'>): ReactElement {
+export default function CreateGroupScreen({
+  navigation,
+}: ScreenProps<'CreateGroup'>): ReactElement {
   const t = useT();
   const [id] = useState(newId);
-  const form = useForm(newGroupSchema, { name: '', kind: 'neighbourhood' as GroupKind, description: '' });
+  const form = useForm(newGroupSchema, {
+    name: '',
+    kind: 'neighbourhood' as GroupKind,
+    description: '',
+  });
   const markSaved = useDiscardGuard(form.dirty);
   const create = useApiMutation('createGroup');
   const save = form.submit(async group => {
@@ -46,7 +52,12 @@ export default function CreateGroupScreen({ navigation }: ScreenProps<'CreateGro
           ))}
         </Column>
       </Field>
-      <TextField label={t('groups.description')} hint={t('groups.descriptionHint')} multiline {...form.field('description')} />
+      <TextField
+        label={t('groups.description')}
+        hint={t('groups.descriptionHint')}
+        multiline
+        {...form.field('description')}
+      />
     </Screen>
   );
 }

@@ -37,7 +37,13 @@ function Tools({ post, groupId }: { post: Post; groupId: string }): ReactElement
         onPress={() => navigation.navigate('Group', { groupId })}
       />
       {group.adminIds.includes(me.id) && post.ownerId !== me.id && (
-        <Button small variant="danger" label={t('groups.hide')} busy={hide.isPending} onPress={askAndHide} />
+        <Button
+          small
+          variant="danger"
+          label={t('groups.hide')}
+          busy={hide.isPending}
+          onPress={askAndHide}
+        />
       )}
       <InlineError error={hide.error} />
     </Column>

@@ -15,9 +15,18 @@ export function GroupPosts({ group }: { group: Group }): ReactElement {
       <PostGrid
         list={posts}
         header={<GroupSummary group={group} />}
-        empty={<EmptyState icon="lock-outline" title={t('groups.noPosts')} hint={t('groups.noPostsHint')} />}
+        empty={
+          <EmptyState
+            icon="lock-outline"
+            title={t('groups.noPosts')}
+            hint={t('groups.noPostsHint')}
+          />
+        }
       />
-      <FloatingButton label={t('groups.post')} onPress={() => navigation.navigate('CreatePost', { groupId: group.id })} />
+      <FloatingButton
+        label={t('groups.post')}
+        onPress={() => navigation.navigate('CreatePost', { groupId: group.id })}
+      />
     </>
   );
 }

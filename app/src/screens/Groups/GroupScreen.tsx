@@ -12,7 +12,11 @@ export default function GroupScreen({ route }: ScreenProps<'Group'>): ReactEleme
   const query = useApiQuery('getGroup', { params: { id: route.params.groupId } });
   const group = query.data;
   if (group && !isRefusal(query.error)) {
-    return group.myStatus === 'member' ? <InsideGroup group={group} /> : <OutsideGroup group={group} />;
+    return group.myStatus === 'member' ? (
+      <InsideGroup group={group} />
+    ) : (
+      <OutsideGroup group={group} />
+    );
   }
   return (
     <Screen title={t('groups.group')}>

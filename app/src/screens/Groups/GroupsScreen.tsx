@@ -2,7 +2,15 @@ import type { Group } from '@giveaway/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { EmptyState, IconButton, IconDisc, PagedList, RowCard, Screen, SearchField } from '../../components';
+import {
+  EmptyState,
+  IconButton,
+  IconDisc,
+  PagedList,
+  RowCard,
+  Screen,
+  SearchField,
+} from '../../components';
 import { useDebounced } from '../../libs/hooks/useDebounced';
 import { useT } from '../../libs/i18n';
 import { readable, space } from '../../libs/theme';
@@ -39,7 +47,11 @@ export default function GroupsScreen(): ReactElement {
   const [typed, setTyped] = useState('');
   const q = useDebounced(typed.trim());
   const mine = useApiList('myGroups');
-  const matching = useApiList('groups', { query: { q } }, { enabled: q !== '', keepPrevious: true });
+  const matching = useApiList(
+    'groups',
+    { query: { q } },
+    { enabled: q !== '', keepPrevious: true },
+  );
   const create = { label: t('groups.create'), onPress: () => navigation.navigate('CreateGroup') };
 
   return (

@@ -1,6 +1,14 @@
 import type { Group, Post } from '@giveaway/core';
 import type { ReactElement } from 'react';
-import { Button, EmptyState, IconDisc, InlineError, PagedList, RowCard, typeIcons } from '../../components';
+import {
+  Button,
+  EmptyState,
+  IconDisc,
+  InlineError,
+  PagedList,
+  RowCard,
+  typeIcons,
+} from '../../components';
 import { useT } from '../../libs/i18n';
 import { useApiList, useApiMutation } from '../../services/api';
 
@@ -8,7 +16,11 @@ function HiddenPost({ groupId, post }: { groupId: string; post: Post }): ReactEl
   const t = useT();
   const restore = useApiMutation('restoreGroupPost');
   return (
-    <RowCard leading={<IconDisc icon={typeIcons[post.type]} />} title={post.title} detail={post.owner.displayName}>
+    <RowCard
+      leading={<IconDisc icon={typeIcons[post.type]} />}
+      title={post.title}
+      detail={post.owner.displayName}
+    >
       <InlineError error={restore.error} />
       <Button
         small
@@ -28,7 +40,13 @@ export function HiddenPosts({ group: { id } }: { group: Group }): ReactElement {
     <PagedList
       list={useApiList('groupPosts', { params: { id }, query: { status: 'hidden' } })}
       renderItem={post => <HiddenPost key={post.id} groupId={id} post={post} />}
-      empty={<EmptyState icon="eye-off-outline" title={t('groups.noHidden')} hint={t('groups.noHiddenHint')} />}
+      empty={
+        <EmptyState
+          icon="eye-off-outline"
+          title={t('groups.noHidden')}
+          hint={t('groups.noHiddenHint')}
+        />
+      }
     />
   );
 }

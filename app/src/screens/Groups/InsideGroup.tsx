@@ -14,7 +14,9 @@ type Tab = keyof typeof panels;
 export function InsideGroup({ group }: { group: Group }): ReactElement {
   const t = useT();
   const isAdmin = group.adminIds.includes(useMe().id);
-  const offered: Tab[] = isAdmin ? ['posts', 'members', 'requests', 'hidden'] : ['posts', 'members'];
+  const offered: Tab[] = isAdmin
+    ? ['posts', 'members', 'requests', 'hidden']
+    : ['posts', 'members'];
   const [chosen, choose] = useState<Tab>(group.pendingCount > 0 ? 'requests' : 'posts');
   const tab = offered.includes(chosen) ? chosen : 'posts';
   const Panel = panels[tab];

@@ -7,7 +7,10 @@ import { MemberRow } from './MemberRow';
 
 function JoinRequest({ seat }: { seat: Membership }): ReactElement {
   const t = useT();
-  const answers = { approve: useApiMutation('approveMember'), decline: useApiMutation('removeMember') };
+  const answers = {
+    approve: useApiMutation('approveMember'),
+    decline: useApiMutation('removeMember'),
+  };
   return (
     <MemberRow seat={seat}>
       {!!seat.message && <Text variant="callout">{seat.message}</Text>}
@@ -22,7 +25,9 @@ function JoinRequest({ seat }: { seat: Membership }): ReactElement {
             label={t(`groups.${answer}`)}
             accessibilityLabel={t(`groups.${answer}Name`, { name: seat.user.displayName })}
             busy={answers[answer].isPending}
-            onPress={() => answers[answer].mutate({ params: { id: seat.groupId, userId: seat.userId } })}
+            onPress={() =>
+              answers[answer].mutate({ params: { id: seat.groupId, userId: seat.userId } })
+            }
           />
         ))}
       </Row>
@@ -37,7 +42,13 @@ export function JoinRequests({ group: { id } }: { group: Group }): ReactElement 
       list={useApiList('groupMembers', { params: { id }, query: { status: 'pending' } })}
       keyOf={seat => seat.userId}
       renderItem={seat => <JoinRequest key={seat.userId} seat={seat} />}
-      empty={<EmptyState icon="account-clock-outline" title={t('groups.noRequests')} hint={t('groups.noRequestsHint')} />}
+      empty={
+        <EmptyState
+          icon="account-clock-outline"
+          title={t('groups.noRequests')}
+          hint={t('groups.noRequestsHint')}
+        />
+      }
     />
   );
 }

@@ -36,7 +36,12 @@ export function MemberSheet({ seat, onClose }: MemberSheetProps): ReactElement {
           onPress={() => promote.mutate({ params })}
         />
       )}
-      <MenuRow danger icon="account-remove-outline" label={t('groups.remove')} onPress={askAndRemove} />
+      <MenuRow
+        danger
+        icon="account-remove-outline"
+        label={t('groups.remove')}
+        onPress={askAndRemove}
+      />
       <InlineError error={promote.error ?? remove.error} />
     </Sheet>
   );

@@ -24,7 +24,13 @@ function LeaveButton({ group: { id, name } }: { group: Group }): ReactElement {
 
   return (
     <>
-      <Button small variant="outline" label={t('groups.leave')} busy={leave.isPending} onPress={askAndLeave} />
+      <Button
+        small
+        variant="outline"
+        label={t('groups.leave')}
+        busy={leave.isPending}
+        onPress={askAndLeave}
+      />
       <InlineError error={leave.error} />
     </>
   );

@@ -26,7 +26,11 @@ export function OutsideGroup({ group }: { group: Group }): ReactElement {
       onPress={() => withdraw.mutate({ params: { id, userId: me.id } })}
     />
   ) : (
-    <Button label={t('groups.join')} busy={form.busy} onPress={form.submit(body => join.mutateAsync({ params: { id }, body }))} />
+    <Button
+      label={t('groups.join')}
+      busy={form.busy}
+      onPress={form.submit(body => join.mutateAsync({ params: { id }, body }))}
+    />
   );
 
   return (

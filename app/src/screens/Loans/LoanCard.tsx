@@ -28,10 +28,19 @@ export function LoanSteps({ loan, outsideChat }: LoanStepsProps): ReactElement {
       status={t(`loans.status.${stage}`)}
       conversationId={outsideChat ? loan.conversationId : undefined}
       steps={[
-        { label: t(toAnswer ? 'loans.decline' : 'loans.cancel'), call: useApiMutation('cancelLoan'), offered: loan.status === 'requested', second: true },
+        {
+          label: t(toAnswer ? 'loans.decline' : 'loans.cancel'),
+          call: useApiMutation('cancelLoan'),
+          offered: loan.status === 'requested',
+          second: true,
+        },
         { label: t('loans.accept'), call: useApiMutation('acceptLoan'), offered: toAnswer },
         { label: t('loans.start'), call: useApiMutation('startLoan'), offered: toStart },
-        { label: t('loans.return'), call: useApiMutation('returnLoan'), offered: lender && stage === 'active' },
+        {
+          label: t('loans.return'),
+          call: useApiMutation('returnLoan'),
+          offered: lender && stage === 'active',
+        },
       ]}
     >
       <Column>

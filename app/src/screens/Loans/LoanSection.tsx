@@ -18,11 +18,21 @@ export function LoanSection({ post }: { post: Post }): ReactElement | null {
 
   return (
     <Column gap="md">
-      <Banner icon="calendar-clock-outline" text={t('loans.period', { count: post.maxLendDays ?? 0 })} />
+      <Banner
+        icon="calendar-clock-outline"
+        text={t('loans.period', { count: post.maxLendDays ?? 0 })}
+      />
       {mayRequest && (
-        <Button variant="accent" label={t('loans.request')} onPress={() => navigation.navigate('RequestLoan', { postId: post.id })} />
+        <Button
+          variant="accent"
+          label={t('loans.request')}
+          onPress={() => navigation.navigate('RequestLoan', { postId: post.id })}
+        />
       )}
-      <DealList list={loans} renderItem={loan => <LoanSteps key={loan.id} loan={loan} outsideChat />} />
+      <DealList
+        list={loans}
+        renderItem={loan => <LoanSteps key={loan.id} loan={loan} outsideChat />}
+      />
     </Column>
   );
 }

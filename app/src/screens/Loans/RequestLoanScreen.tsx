@@ -1,14 +1,25 @@
 import { loanDays, newLoanSchema } from '@giveaway/core';
 import { lightFormat } from 'date-fns';
 import { useState, type ReactElement } from 'react';
-import { Button, DateField, InlineError, PostThumb, QueryView, RowCard, Screen } from '../../components';
+import {
+  Button,
+  DateField,
+  InlineError,
+  PostThumb,
+  QueryView,
+  RowCard,
+  Screen,
+} from '../../components';
 import { useForm } from '../../libs/hooks/useForm';
 import { useT } from '../../libs/i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { useApiMutation, useApiQuery } from '../../services/api';
 import { newId } from '../../services/device.service';
 
-export default function RequestLoanScreen({ route, navigation }: ScreenProps<'RequestLoan'>): ReactElement {
+export default function RequestLoanScreen({
+  route,
+  navigation,
+}: ScreenProps<'RequestLoan'>): ReactElement {
   const t = useT();
   const params = { id: route.params.postId };
   const today = lightFormat(new Date(), 'yyyy-MM-dd');
@@ -36,7 +47,11 @@ export default function RequestLoanScreen({ route, navigation }: ScreenProps<'Re
     >
       <QueryView query={post}>
         {thing => (
-          <RowCard leading={<PostThumb post={thing} />} title={thing.title} status={t('loans.period', { count: thing.maxLendDays ?? 0 })} />
+          <RowCard
+            leading={<PostThumb post={thing} />}
+            title={thing.title}
+            status={t('loans.period', { count: thing.maxLendDays ?? 0 })}
+          />
         )}
       </QueryView>
       <DateField

@@ -1,6 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { Badge, Button, Card, IconButton, InlineError, Row, Text, type IconName } from '../../components';
+import {
+  Badge,
+  Button,
+  Card,
+  IconButton,
+  InlineError,
+  Row,
+  Text,
+  type IconName,
+} from '../../components';
 import { useT } from '../../libs/i18n';
 
 export interface Step {
@@ -42,7 +51,11 @@ export function DealCard(props: DealCardProps): ReactElement {
           {title}
         </Text>
         {conversationId && (
-          <IconButton icon="chat-outline" label={t('swaps.chat')} onPress={() => navigation.navigate('Chat', { conversationId })} />
+          <IconButton
+            icon="chat-outline"
+            label={t('swaps.chat')}
+            onPress={() => navigation.navigate('Chat', { conversationId })}
+          />
         )}
       </Row>
       {children}

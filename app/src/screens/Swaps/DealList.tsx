@@ -16,7 +16,12 @@ export function DealList<Deal>({ list, renderItem }: DealListProps<Deal>): React
       {list.items.map(renderItem)}
       <InlineError error={list.error} />
       {list.hasNextPage && (
-        <Button variant="text" label={t('swaps.more')} busy={list.isFetchingNextPage} onPress={list.loadMore} />
+        <Button
+          variant="text"
+          label={t('swaps.more')}
+          busy={list.isFetchingNextPage}
+          onPress={list.loadMore}
+        />
       )}
     </>
   );

@@ -1,6 +1,18 @@
 import { isSwappable, newSwapProposalSchema } from '@giveaway/core';
 import { useState, type ReactElement } from 'react';
-import { Button, categoryIcons, ChoiceRow, Column, Field, InlineError, PostThumb, QueryView, RowCard, Screen, TextField } from '../../components';
+import {
+  Button,
+  categoryIcons,
+  ChoiceRow,
+  Column,
+  Field,
+  InlineError,
+  PostThumb,
+  QueryView,
+  RowCard,
+  Screen,
+  TextField,
+} from '../../components';
 import { useDiscardGuard } from '../../libs/hooks/useDiscardGuard';
 import { useForm } from '../../libs/hooks/useForm';
 import { useT } from '../../libs/i18n';
@@ -8,14 +20,20 @@ import type { ScreenProps } from '../../navigation/types';
 import { useApiMutation, useApiQuery } from '../../services/api';
 import { newId } from '../../services/device.service';
 
-export default function ProposeSwapScreen({ route, navigation }: ScreenProps<'ProposeSwap'>): ReactElement {
+export default function ProposeSwapScreen({
+  route,
+  navigation,
+}: ScreenProps<'ProposeSwap'>): ReactElement {
   const t = useT();
   const params = { id: route.params.postId };
   const [id] = useState(newId);
   const post = useApiQuery('getPost', { params });
   const mine = useApiQuery('myPosts', { query: { shelf: 'active' } });
   const offerable = mine.data?.items.filter(own => isSwappable(own.type)) ?? [];
-  const form = useForm(newSwapProposalSchema, { offeredPostId: null as string | null, offeredText: '' });
+  const form = useForm(newSwapProposalSchema, {
+    offeredPostId: null as string | null,
+    offeredText: '',
+  });
   const { offeredPostId } = form.values;
   const markSaved = useDiscardGuard(form.values.offeredText !== '');
   const propose = useApiMutation('proposeSwap');
@@ -41,7 +59,9 @@ export default function ProposeSwapScreen({ route, navigation }: ScreenProps<'Pr
           <RowCard
             leading={<PostThumb post={wanted} />}
             title={wanted.title}
-            detail={wanted.wantsInExchange ? `${t('swaps.wants')}: ${wanted.wantsInExchange}` : undefined}
+            detail={
+              wanted.wantsInExchange ? `${t('swaps.wants')}: ${wanted.wantsInExchange}` : undefined
+            }
           />
         )}
       </QueryView>

@@ -12,7 +12,11 @@ function Offer({ offeredPost, offeredText }: SwapProposal): ReactElement {
   const navigation = useNavigation();
   if (!offeredPost) return <Text>{offeredText ?? t('swaps.gone')}</Text>;
   return (
-    <Touchable onPress={() => navigation.dispatch(StackActions.push('PostDetail', { postId: offeredPost.id }))}>
+    <Touchable
+      onPress={() =>
+        navigation.dispatch(StackActions.push('PostDetail', { postId: offeredPost.id }))
+      }
+    >
       <Row gap="md">
         <PostThumb post={offeredPost} size={56} />
         <Text style={{ flex: 1 }}>{offeredPost.title}</Text>
@@ -40,9 +44,19 @@ export function Proposal({ proposal, outsideChat }: ProposalProps): ReactElement
       status={t(`swaps.status.${status}`)}
       conversationId={outsideChat ? proposal.conversationId : undefined}
       steps={[
-        { label: t('swaps.decline'), call: useApiMutation('declineSwap'), offered: toAnswer, second: true },
+        {
+          label: t('swaps.decline'),
+          call: useApiMutation('declineSwap'),
+          offered: toAnswer,
+          second: true,
+        },
         { label: t('swaps.accept'), call: useApiMutation('acceptSwap'), offered: toAnswer },
-        { label: t('swaps.withdraw'), call: useApiMutation('withdrawSwap'), offered: mine && status === 'pending', second: true },
+        {
+          label: t('swaps.withdraw'),
+          call: useApiMutation('withdrawSwap'),
+          offered: mine && status === 'pending',
+          second: true,
+        },
       ]}
     >
       <Offer {...proposal} />

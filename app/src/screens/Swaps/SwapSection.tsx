@@ -20,9 +20,16 @@ export function SwapSection({ post }: { post: Post }): ReactElement | null {
     <Column gap="md">
       <Banner icon="swap-horizontal" title={t('swaps.wants')} text={post.wantsInExchange ?? ''} />
       {mayPropose && (
-        <Button variant="accent" label={t('swaps.propose')} onPress={() => navigation.navigate('ProposeSwap', { postId: post.id })} />
+        <Button
+          variant="accent"
+          label={t('swaps.propose')}
+          onPress={() => navigation.navigate('ProposeSwap', { postId: post.id })}
+        />
       )}
-      <DealList list={proposals} renderItem={proposal => <Proposal key={proposal.id} proposal={proposal} outsideChat />} />
+      <DealList
+        list={proposals}
+        renderItem={proposal => <Proposal key={proposal.id} proposal={proposal} outsideChat />}
+      />
     </Column>
   );
 }

@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import {
+  ApiError,
+  HOUR_MS,
+  loanDays,
+  takesLoanRequests,
+  type LoanPeriod,
+  type Received,
+} from '@giveaway/core';
+import { openConversation } from '../chat/conversations';
+import { addMessage } from '../chat/messages';
+import type { PostRow } from '../db/tables/posts';
+import type { LoanRow } from '../db/tables/sharing';
+import { isoTime, isRepeat } from '../platform/records';
+import type { Tx } from '../platform/transaction';
+import { isOpen, visiblePost } from '../posts/queries';
+import { loanById } from './queries';
+
+/** Dates carry no time zone, so a day is over only once it is over everywhere. */
+export function isOver(day: string, now: number): boolean {
+  return day < isoTime(now - 12 * HOUR_MS).slice(0, 10);
+}
+
+/** Refuses a period that is too long or promised already. Returns the open requests that it meets. */
+export async function checkPeriod(tx: Tx, post: PostRow, period: LoanPeriod): Promise<LoanRow[]> {
+  if (loanDays(period) > (post.maxLendDays ?? 0)) throw new ApiError('loan_too_long', 'endDate');
+  const overlapping = await tx.db
+    .selectFrom('loans')
+    .selectAll()
+    .where('postId', '=', post.id)
+    .where('status', 'in', ['requested', 'active'])
+    .where('startDate', '<=', period.endDate)
+    .where('endDate', '>=', period.startDate)
+    .execute();
+  if (overlapping.some(loan => loan.acceptedAt !== null)) throw new ApiError('loan_overlap');
+  return overlapping;
+}
+
+export async function requestLoan(
+  tx: Tx,
+  borrowerId: string,
+  postId: string,
+  { id = randomUUID(), ...period }: Received<'requestLoan', 'body'>,
+): Promise<string> {
+  if (isRepeat((await loanById(tx, id))?.borrowerId, borrowerId)) return id;
+  const post = await visiblePost(tx, borrowerId, postId);
+  const expired = post.status === 'active' && !isOpen(post, tx.now());
+  if (!takesLoanRequests({ ...post, expired })) throw new ApiError('not_lendable');
+  const conversation = await openConversation(tx, borrowerId, postId);
+  const rivals = await checkPeriod(tx, post, period);
+  if (isOver(period.startDate, tx.now())) throw new ApiError('loan_in_past', 'startDate');
+  if (rivals.some(loan => loan.borrowerId === borrowerId)) throw new ApiError('loan_requested');
+
+  await tx.db
+    .insertInto('loans')
+    .values({
+      ...period,
+      id,
+      postId,
+      borrowerId,
+      ownerId: post.ownerId,
+      conversationId: conversation.id,
+      status: 'requested',
+      createdAt: tx.now(),
+    })
+    .execute();
+  await addMessage(tx, conversation, borrowerId, { kind: 'loan', refId: id });
+  return id;
+}
