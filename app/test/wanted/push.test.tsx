@@ -136,6 +136,6 @@ test('the permission is asked for after the first alert, once, and then in the i
   system.answer = 'granted';
   await press('Notifications');
   await press('Turn on notifications');
-  await waitFor(() => expect(screen.queryByText('Turn on notifications')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Turn on notifications')).not.toBeOnTheScreen());
   expect(system.status).toBe('granted');
 });

@@ -96,7 +96,9 @@ test('the giver sees Wanted posts but no alerts, and a changed title drops the c
   await screen.findByText('A neighbour is looking for this');
   await press('Offer');
   await user.paste(screen.getByLabelText('Title'), 'Kettle');
-  await waitFor(() => expect(screen.queryByText('A neighbour is looking for this')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('A neighbour is looking for this')).not.toBeOnTheScreen(),
+  );
   await press('Publish');
   await waitFor(async () => expect((await ada.api('myPosts')).items).toHaveLength(1));
   expect((await ben.api('conversations')).items).toEqual([]);
