@@ -36,7 +36,7 @@ useSession.subscribe(({ me }, before) => {
 });
 
 async function enter(me: Me): Promise<void> {
-  // A background task may have restored the session before any screen did.
+  // Android can mount the app again in a process that still holds the session.
   closeCache ??= await openCache(me.id);
   useSession.setState({ me, endedBy: null });
 }

@@ -5,7 +5,7 @@
   <uses-permission android:name="android.permission.ACCESS_FINE_LOCATION"/>
   <uses-permission android:name="android.permission.CAMERA"/>
   <uses-permission android:name="android.permission.POST_NOTIFICATIONS"/>
-  <!-- Keeps the task that sends queued posts scheduled across a restart. -->
+  <!-- Keeps the task that fetches the inbox scheduled across a restart. -->
   <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED"/>
 
   <!-- Libraries ask for these, and the app has no use for them. -->
