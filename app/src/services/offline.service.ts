@@ -1,2 +1,2 @@
 /** An installed app has its code with it. */
-export function keepAppOffline(): void {}
+export function keepAppOffline(_loadEssentials: () => Promise<unknown>): void {}

@@ -1,6 +1,7 @@
 import { LIMITS, type PostShelf } from '@giveaway/core';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { featureRoutes } from '../../navigation/routes';
 import { isOutgoing, useDrafts, wipeDrafts } from '../../stores/drafts.store';
 import { useApiList, useOnline } from '../api';
 import { keepAppOffline } from '../offline.service';
@@ -11,6 +12,11 @@ import { registerAccountData } from '../session.service';
 const RETRY_INTERVAL_MS = 20_000;
 
 registerAccountData({ unsent: () => useDrafts.getState().drafts.length, wipe: wipeDrafts });
+
+function loadOfflineScreens(): Promise<unknown> {
+  const { CreatePost, MyPosts, PostDetail } = featureRoutes;
+  return Promise.all([CreatePost, MyPosts, PostDetail].map(route => route?.load()));
+}
 
 /** Keeps a tab of My posts loaded, so that it opens offline without a visit before. Counts its posts. */
 function useSavedShelf(shelf: PostShelf): number {
@@ -28,7 +34,7 @@ export function useOutbox(): void {
   useSavedShelf('done');
   useSavedShelf('expired');
 
-  useEffect(keepAppOffline, []);
+  useEffect(() => keepAppOffline(loadOfflineScreens), []);
   useEffect(sendQueue, [online, hasFreeSlot]);
 
   useEffect(() => {

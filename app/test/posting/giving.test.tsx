@@ -1,0 +1,162 @@
+import { existsSync, readdirSync } from 'node:fs';
+import { DocumentDirectoryPath } from '@dr.pogodin/react-native-fs';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { launchImageLibrary } from 'react-native-image-picker';
+import Share from 'react-native-share';
+import { VisionCamera } from 'react-native-vision-camera';
+import sharp from 'sharp';
+import { keepPhoto, whenKept } from '../../src/services/photos';
+import { countUnsent, forgetAccount } from '../../src/services/session.service';
+import { answerDialog, neighbour, openApp, press, server, setConnected } from '../support/app';
+
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const titlesOf = async person => (await person.api('myPosts')).items.map(post => post.title);
+
+function keptPhotos({ id }) {
+  const folder = `${DocumentDirectoryPath}/photos/${id}`;
+  return existsSync(folder) ? readdirSync(folder) : [];
+}
+
+async function writePost(title) {
+  await press('Choose from gallery');
+  await screen.findByRole('button', { name: 'Remove photo 1' });
+  await type('Title', title);
+}
+
+afterEach(() => {
+  VisionCamera.cameraPermissionStatus = 'not-determined';
+});
+
+test('"+", the shutter and Publish post a photo, which then leaves the phone', async () => {
+  VisionCamera.cameraPermissionStatus = 'authorized';
+  const giver = await neighbour('Ada');
+  await openApp({ as: giver });
+  await press('New post');
+  await screen.findByTestId('camera');
+  await press('Take photo');
+  await screen.findByRole('button', { name: 'Remove photo 1' });
+  await type('Title', 'Kids bike');
+  await press('Publish');
+
+  expect(await screen.findByText('Approximate area')).toBeOnTheScreen();
+  expect((await giver.api('myPosts')).items).toMatchObject([
+    { title: 'Kids bike', category: 'bikes', photoKeys: [expect.any(String)] },
+  ]);
+  await waitFor(() => expect(keptPhotos(giver)).toEqual([]));
+});
+
+test('denied camera and gallery explain the way to the settings, and a give post needs a photo', async () => {
+  VisionCamera.requestCameraPermission.mockResolvedValueOnce(false);
+  launchImageLibrary.mockResolvedValueOnce({ errorCode: 'permission' });
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  await openApp({ as: await neighbour('Ada'), at: '/new' });
+
+  await press('Take photo');
+  expect(await screen.findByText(/^Allow the camera for Giveaway/)).toBeOnTheScreen();
+  await press('Choose from gallery');
+  expect(await screen.findByText(/^Allow photos for Giveaway/)).toBeOnTheScreen();
+  await press('Open settings');
+  expect(openSettings).toHaveBeenCalled();
+
+  await type('Title', 'TV');
+  await press('Publish');
+  expect(await screen.findByText('Add at least one photo')).toBeOnTheScreen();
+  expect(screen.getByText('Title needs 3–60 characters')).toBeOnTheScreen();
+
+  await press('Repair');
+  await type('Title', 'Wobbly chair');
+  await press('Publish');
+  expect(await screen.findByText('Approximate area')).toBeOnTheScreen();
+});
+
+test('a post made in airplane mode keeps its shrunk photo and goes out on reconnect', async () => {
+  const giver = await neighbour('Ada');
+  await openApp({ as: giver, at: '/new' });
+  await screen.findByLabelText('Title');
+  await setConnected(false);
+  await writePost('Oak chair');
+  await press('Publish');
+  expect(await screen.findByText('Saved as a draft')).toBeOnTheScreen();
+  const kept = `${DocumentDirectoryPath}/photos/${giver.id}/${keptPhotos(giver)[0]}`;
+  expect(await sharp(kept).metadata()).toMatchObject({ width: 1600, height: 800 });
+
+  await setConnected(true);
+  expect(await screen.findByText('No drafts')).toBeOnTheScreen();
+  expect(await titlesOf(giver)).toEqual(['Oak chair']);
+});
+
+test('sign-out counts drafts as unsent, and wipes them with their photos', async () => {
+  const giver = await neighbour('Ada');
+  await openApp({ as: giver, at: '/new' });
+  await writePost('Oak chair');
+  await whenKept([keepPhoto((await launchImageLibrary()).assets[0].uri)]);
+  await waitFor(() => expect(countUnsent()).toBe(1));
+  expect(keptPhotos(giver)).toHaveLength(2);
+
+  await act(() => forgetAccount());
+  expect(keptPhotos(giver)).toEqual([]);
+  expect((await AsyncStorage.getAllKeys()).filter(key => key.startsWith('draft:'))).toEqual([]);
+});
+
+test('a clear-out publishes one post for each photo', async () => {
+  const giver = await neighbour('Ada');
+  const { assets } = await launchImageLibrary();
+  launchImageLibrary.mockResolvedValueOnce({ assets: [...assets, ...assets] });
+  await openApp({ as: giver, at: '/clear-out' });
+  await press('Choose from gallery');
+  await type('Title for photo 1', 'Toaster');
+  await type('Title for photo 2', 'Desk lamp');
+  await press('Publish all 2');
+
+  expect(await screen.findByText('2 posts are published')).toBeOnTheScreen();
+  expect(await titlesOf(giver)).toEqual(['Desk lamp', 'Toaster']);
+  expect(launchImageLibrary).toHaveBeenLastCalledWith({ mediaType: 'photo', selectionLimit: 25 });
+});
+
+test('a post is opened from My posts, shared, edited and deleted', async () => {
+  const giver = await neighbour('Ada');
+  const { id } = await giver.post({ title: 'Oak chair' });
+  await openApp({ as: giver, at: '/my-posts' });
+  await press(/Oak chair.*No replies yet/);
+  await press('Share');
+  expect(Share.open).toHaveBeenLastCalledWith({
+    url: `${server.url}/posts/${id}`,
+    message: 'Free on Giveaway: Oak chair',
+    failOnCancel: false,
+  });
+
+  await press('Edit');
+  await type('Title', 'Two oak chairs');
+  await press('Save');
+  await screen.findByText('Changes saved');
+  expect(await titlesOf(giver)).toEqual(['Two oak chairs']);
+
+  await press('Delete post');
+  await answerDialog('Delete');
+  expect(await screen.findByText('No active posts')).toBeOnTheScreen();
+});
+
+test('a post with several photos can be stepped through', async () => {
+  const giver = await neighbour('Ada');
+  const photoKeys = [await giver.uploadPhoto(), await giver.uploadPhoto()];
+  const { id } = await giver.post({ photoKeys });
+  await openApp({ as: await neighbour('Ben'), at: `/posts/${id}` });
+  await press('Next photo');
+  expect(await screen.findByLabelText('Photo 2 of 2')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Next photo' })).toBeDisabled();
+});
+
+test('sharing a group post omits its title', async () => {
+  const giver = await neighbour('Ada');
+  const group = await giver.api('createGroup', { body: { name: 'Choir', kind: 'club' } });
+  const { id } = await giver.post({ title: 'Music stand', groupId: group.id });
+  await openApp({ as: giver, at: `/posts/${id}` });
+  await press('Share');
+  expect(Share.open).toHaveBeenLastCalledWith({
+    url: `${server.url}/posts/${id}`,
+    message: 'A post in our group on Giveaway',
+    failOnCancel: false,
+  });
+});
