@@ -119,7 +119,8 @@ test('a post is opened from My posts, shared, edited and deleted', async () => {
   const giver = await neighbour('Ada');
   const { id } = await giver.post({ title: 'Oak chair' });
   await openApp({ as: giver, at: '/my-posts' });
-  await press(/Oak chair.*No replies yet/);
+  await screen.findByText('No replies yet');
+  await press(/Oak chair/);
   await press('Share');
   expect(Share.open).toHaveBeenLastCalledWith({
     url: `${server.url}/posts/${id}`,
