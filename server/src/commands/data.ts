@@ -1,3 +1,56 @@
 import type { Command } from 'commander';
+import type { Progress } from '../backup/archive';
+import { createBackup } from '../backup/create';
+import { moveToPostgres } from '../backup/move';
+import { restoreBackup, type Restored } from '../backup/restore';
+import { isoTime } from '../platform/records';
+import { withContext } from './with-context';
 
-export function addDataCommands(_program: Command): void {}
+const PROGRESS_EVERY_MS = 1000;
+
+function printedProgress(): Progress {
+  let printedAt = 0;
+  return (step, done, total) => {
+    if (done !== total && Date.now() - printedAt < PROGRESS_EVERY_MS) return;
+    printedAt = Date.now();
+    console.log(total ? `${step}: ${done} of ${total}` : `${step}: ${done}`);
+  };
+}
+
+function describe({ madeAt, photos, deletedAgain }: Restored): string {
+  const deletions =
+    deletedAgain === undefined
+      ? 'This server has no record of what happened after it: accounts deleted since then are back. Ask their owners to delete them again.'
+      : `Accounts deleted since then stay deleted: ${deletedAgain}.`;
+  return `Restored the backup of ${isoTime(madeAt)}. Photos: ${photos}.\n${deletions}`;
+}
+
+export function addDataCommands(program: Command): void {
+  program
+    .command('backup <file>')
+    .description('save database and photos in one file, also while the server runs')
+    .action((file: string) =>
+      withContext(async ctx => {
+        const photos = await createBackup(ctx, file, printedProgress());
+        console.log(`Saved ${file}. Photos: ${photos}.`);
+      }),
+    );
+
+  program
+    .command('restore <file>')
+    .description('bring database and photos back from a backup')
+    .option('--overwrite', 'replace the data that this server holds', false)
+    .action((file: string, { overwrite }: { overwrite: boolean }) =>
+      withContext(async ctx => console.log(describe(await restoreBackup(ctx, file, overwrite, printedProgress())))),
+    );
+
+  program
+    .command('move-to-postgres <url>')
+    .description('copy the SQLite database into an empty PostgreSQL one; stop the server first')
+    .action((url: string) =>
+      withContext(async ctx => {
+        await moveToPostgres(ctx, url, printedProgress());
+        console.log('Copied. Start the server with DATABASE_URL set to that address.');
+      }),
+    );
+}

@@ -35,6 +35,8 @@ export interface Database {
   engine: Engine;
   /** Runs as if nothing else ran at the same time. After a conflict, `work` runs again. */
   serially<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+  /** Reads the database as it is now, while others go on writing. */
+  snapshot<Result>(read: (db: Db) => Promise<Result>): Promise<Result>;
   /** Reaches the other server processes once `db`'s transaction commits. */
   announce(db: Db, message: string): Promise<void>;
   /** Hears announcements. `onGap` is called when some may have been missed. */

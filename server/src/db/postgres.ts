@@ -54,6 +54,7 @@ export function openPostgres(connectionString: string, log: Logger): Database {
     db,
     engine: 'postgres',
     serially: work => retryConflicts(db, work),
+    snapshot: read => db.transaction().setIsolationLevel('repeatable read').execute(read),
     announce: async (tx, message) => {
       await sql`select pg_notify(${CHANNEL}, ${message})`.execute(tx);
     },

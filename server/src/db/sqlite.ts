@@ -2,6 +2,7 @@ import Sqlite from 'better-sqlite3';
 import {
   CompiledQuery,
   Kysely,
+  sql,
   SqliteAdapter,
   SqliteDialect,
   SqliteDriver,
@@ -56,6 +57,11 @@ export function openSqlite(file: string): Database {
     db,
     engine: 'sqlite',
     serially: work => db.transaction().execute(work),
+    snapshot: read =>
+      db.connection().execute(async connection => {
+        await sql`begin deferred`.execute(connection);
+        return read(connection).finally(() => sql`rollback`.execute(connection));
+      }),
     // One process serves an SQLite file, so there is nobody else to tell or hear.
     announce: async () => {},
     listen: async () => {},

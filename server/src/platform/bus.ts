@@ -3,7 +3,7 @@ import type { Logger } from 'pino';
 import type { Database, Db } from '../db/database';
 import { Listeners, signal, type Signal } from './signal';
 
-/** This process may have missed broadcasts, as when PostgreSQL restarted. */
+/** This process may have missed broadcasts, as when PostgreSQL restarted or a backup was restored. */
 export const broadcastsMissed = signal<null>('bus.missed');
 
 /** Tells every server process what was committed. Payloads hold ids only, and under 8,000 bytes. */

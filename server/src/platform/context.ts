@@ -3,11 +3,11 @@ import { access, constants, mkdir } from 'node:fs/promises';
 import type { Logger } from 'pino';
 import type { Database, Db } from '../db/database';
 import { openDatabase } from '../db/open';
-import { Bus } from './bus';
+import { broadcastsMissed, Bus } from './bus';
 import { Jobs } from './jobs';
 import { createLog } from './log';
 import { createMailer, type Mailer } from './mail';
-import { createPhotoStore, type PhotoStore } from './photo-store';
+import { openPhotoStore, type PhotoStore } from './photo-store';
 import { readSettings, SettingError, type Environment, type Settings } from './settings';
 import { Listeners } from './signal';
 import { Sockets } from './sockets';
@@ -68,8 +68,9 @@ export async function createContext(
   const settings = readSettings(env);
   const { now = Date.now, log = createLog(settings.LOG_LEVEL) } = replacements;
   await prepareDataDir(settings.DATA_DIR);
+  const photos = await openPhotoStore(settings);
   const database = await openDatabase(settings, log);
-  const secret = await loadSecret(database.db);
+  let secret = await loadSecret(database.db);
   const parts = {
     database,
     now,
@@ -77,6 +78,10 @@ export async function createContext(
     jobs: new Jobs(database, now, log),
     bus: new Bus(database, log),
   };
+  // A restore may have brought another installation's secret.
+  parts.bus.on(broadcastsMissed, async () => {
+    secret = await loadSecret(database.db);
+  });
   return {
     ...parts,
     env,
@@ -87,7 +92,7 @@ export async function createContext(
     transact: createTransact(parts),
     sockets: new Sockets(),
     mailer: createMailer(settings),
-    photos: createPhotoStore(settings),
+    photos,
     publicUrl: settings.PUBLIC_URL ?? '',
     keyedHash: (purpose, text) =>
       createHmac('sha256', secret).update(`${purpose}:${text}`).digest('base64url'),

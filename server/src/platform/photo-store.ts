@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { PhotoSize } from '@giveaway/core';
-import type { Settings } from './settings';
+import { connectToS3 } from './s3-photo-store';
+import { SettingError, type Settings } from './settings';
 
 export interface PhotoStore {
   /** Stores the whole file durably, or nothing. */
@@ -36,6 +37,15 @@ export function diskPhotoStore(dataDir: string): PhotoStore {
   };
 }
 
-export function createPhotoStore(settings: Settings): PhotoStore {
-  return diskPhotoStore(settings.DATA_DIR);
+export async function openPhotoStore(settings: Settings): Promise<PhotoStore> {
+  if (!settings.S3_ENDPOINT) return diskPhotoStore(settings.DATA_DIR);
+  const s3 = connectToS3(settings);
+  await s3('PUT', 'probe', 'thumb', Buffer.from('probe')).catch((error: Error) => {
+    throw new SettingError('S3_ENDPOINT', 'S3_BUCKET cannot be written to with these keys', error.cause);
+  });
+  return {
+    put: async (key, size, jpeg) => void (await s3('PUT', key, size, jpeg)),
+    get: (key, size) => s3('GET', key, size),
+    remove: async (key, size) => void (await s3('DELETE', key, size)),
+  };
 }
