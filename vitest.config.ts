@@ -20,7 +20,7 @@ export default defineConfig({
     globalSetup: 'server/test/support/setup-build.ts',
     projects: [
       { test: { ...timeouts, name: 'core', include: ['core/test/**/*.test.ts'] } },
-      { test: { ...server, name: 'sqlite' } },
+      { test: { ...server, name: 'sqlite', exclude: ['server/test/several-servers/**'] } },
       ...(hasPostgres ? [{ test: postgres }] : []),
     ],
   },

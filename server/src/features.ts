@@ -1,5 +1,6 @@
 import { registerAccounts } from './accounts/routes';
 import { registerAlerts } from './alerts/routes';
+import { registerBackup } from './backup/routes';
 import { registerChat } from './chat/routes';
 import { registerFeed } from './feed/routes';
 import { registerGroups } from './groups/routes';
@@ -50,4 +51,5 @@ export const features: Feature[] = [
   registerPrivacy,
   registerPages,
   registerLinks,
+  registerBackup,
 ];

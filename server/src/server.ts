@@ -25,6 +25,11 @@ async function listen(fastify: FastifyInstance, { HOST, PORT }: Settings): Promi
   return `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
 }
 
+export async function plugInFeatures(ctx: Context, fastify: FastifyInstance): Promise<void> {
+  const api = createApi(ctx, fastify);
+  for (const register of features) await register(api);
+}
+
 export async function startServer(
   env: Environment,
   replacements?: Replacements,
@@ -40,8 +45,7 @@ export async function startServer(
   }
 
   try {
-    const api = createApi(ctx, fastify);
-    for (const register of features) await register(api);
+    await plugInFeatures(ctx, fastify);
     await ctx.bus.start();
     const url = await listen(fastify, ctx.settings);
     ctx.publicUrl ||= url;

@@ -20,14 +20,19 @@ export function contentsOf(archive: Database): Kysely<Tables & ArchiveTables> {
 }
 
 export async function addArchiveTables({ db }: Database, madeAt: number): Promise<void> {
-  await sql`create table backup_photos (key text, size text, jpeg blob, primary key (key, size))`.execute(db);
+  await sql`create table backup_photos (key text, size text, jpeg blob, primary key (key, size))`.execute(
+    db,
+  );
   await sql`create table backup_info as select ${madeAt} as "madeAt"`.execute(db);
 }
 
 async function verify(archive: Database): Promise<number> {
   const { rows } = await sql<{ quick_check: string }>`pragma quick_check(1)`.execute(archive.db);
   if (rows[0]?.quick_check !== 'ok') throw new Error('it is damaged');
-  const { madeAt } = await contentsOf(archive).selectFrom('backup_info').selectAll().executeTakeFirstOrThrow();
+  const { madeAt } = await contentsOf(archive)
+    .selectFrom('backup_info')
+    .selectAll()
+    .executeTakeFirstOrThrow();
   await migrate(archive.db, 'sqlite');
   return madeAt;
 }
@@ -48,7 +53,10 @@ export async function withArchive<Result>(
       madeAt = await verify(archive);
     } catch (cause) {
       const reason = (cause as Error).message;
-      throw new Error(`${file} is not a whole backup of this or an earlier release (${reason}). Nothing was changed.`, { cause });
+      throw new Error(
+        `${file} is not a whole backup of this or an earlier release (${reason}). Nothing was changed.`,
+        { cause },
+      );
     }
     return await use(archive, madeAt);
   } finally {

@@ -16,7 +16,11 @@ async function fill(ctx: Context, archive: Database, progress: Progress): Promis
   if (ctx.engine === 'postgres') {
     await migrate(archive.db, 'sqlite');
     await ctx.database.snapshot(db =>
-      archive.serially(into => copyTables({ db, engine: ctx.engine }, { db: into, engine: 'sqlite' }, rows => progress('Records', rows))),
+      archive.serially(into =>
+        copyTables({ db, engine: ctx.engine }, { db: into, engine: 'sqlite' }, rows =>
+          progress('Records', rows),
+        ),
+      ),
     );
   }
   await addArchiveTables(archive, ctx.now());
@@ -24,7 +28,11 @@ async function fill(ctx: Context, archive: Database, progress: Progress): Promis
 }
 
 /** Writes one file with the database at one moment and its photos. Returns the number of photos. */
-export async function createBackup(ctx: Context, file: string, progress: Progress): Promise<number> {
+export async function createBackup(
+  ctx: Context,
+  file: string,
+  progress: Progress,
+): Promise<number> {
   if (existsSync(file)) throw new Error(`${file} already exists. Choose another name.`);
   const partial = `${file}.part`;
   try {

@@ -11,9 +11,16 @@ export async function photoKeysIn(db: Db): Promise<string[]> {
 export function photosIn(archive: Database): Pick<PhotoStore, 'get' | 'put'> {
   const db = contentsOf(archive);
   return {
-    put: async (key, size, jpeg) => void (await db.insertInto('backup_photos').values({ key, size, jpeg }).execute()),
+    put: async (key, size, jpeg) =>
+      void (await db.insertInto('backup_photos').values({ key, size, jpeg }).execute()),
     get: async (key, size) =>
-      (await db.selectFrom('backup_photos').select('jpeg').where(photo => photo.and({ key, size })).executeTakeFirst())?.jpeg,
+      (
+        await db
+          .selectFrom('backup_photos')
+          .select('jpeg')
+          .where(photo => photo.and({ key, size }))
+          .executeTakeFirst()
+      )?.jpeg,
   };
 }
 

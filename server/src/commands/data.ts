@@ -3,7 +3,9 @@ import type { Progress } from '../backup/archive';
 import { createBackup } from '../backup/create';
 import { moveToPostgres } from '../backup/move';
 import { restoreBackup, type Restored } from '../backup/restore';
+import { createFastify } from '../http/fastify';
 import { isoTime } from '../platform/records';
+import { plugInFeatures } from '../server';
 import { withContext } from './with-context';
 
 const PROGRESS_EVERY_MS = 1000;
@@ -41,7 +43,11 @@ export function addDataCommands(program: Command): void {
     .description('bring database and photos back from a backup')
     .option('--overwrite', 'replace the data that this server holds', false)
     .action((file: string, { overwrite }: { overwrite: boolean }) =>
-      withContext(async ctx => console.log(describe(await restoreBackup(ctx, file, overwrite, printedProgress())))),
+      withContext(async ctx => {
+        // Every feature has a part in deleting an account again.
+        await plugInFeatures(ctx, await createFastify(ctx));
+        console.log(describe(await restoreBackup(ctx, file, overwrite, printedProgress())));
+      }),
     );
 
   program

@@ -49,7 +49,11 @@ async function continueSequence(db: Db, table: string): Promise<void> {
  * Replaces all rows of `to` with those of `from`. Both are inside a transaction, have the same
  * schema, and at least one is SQLite.
  */
-export async function copyTables(from: Side, to: Side, onRows: (copied: number) => void): Promise<void> {
+export async function copyTables(
+  from: Side,
+  to: Side,
+  onRows: (copied: number) => void,
+): Promise<void> {
   const tables = await tablesInOrder(from.engine === 'sqlite' ? from.db : to.db);
   const target = to.db as unknown as AnyTables;
   if (to.engine === 'postgres') {

@@ -41,7 +41,11 @@ export async function openPhotoStore(settings: Settings): Promise<PhotoStore> {
   if (!settings.S3_ENDPOINT) return diskPhotoStore(settings.DATA_DIR);
   const s3 = connectToS3(settings);
   await s3('PUT', 'probe', 'thumb', Buffer.from('probe')).catch((error: Error) => {
-    throw new SettingError('S3_ENDPOINT', 'S3_BUCKET cannot be written to with these keys', error.cause);
+    throw new SettingError(
+      'S3_ENDPOINT',
+      'S3_BUCKET cannot be written to with these keys',
+      error.cause,
+    );
   });
   return {
     put: async (key, size, jpeg) => void (await s3('PUT', key, size, jpeg)),

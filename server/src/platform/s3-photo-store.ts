@@ -4,11 +4,21 @@ import type { Settings } from './settings';
 
 const TIMEOUT_MS = 6000;
 
-type S3Call = (method: 'PUT' | 'GET' | 'DELETE', key: string, size: PhotoSize, body?: Buffer) => Promise<Buffer | undefined>;
+type S3Call = (
+  method: 'PUT' | 'GET' | 'DELETE',
+  key: string,
+  size: PhotoSize,
+  body?: Buffer,
+) => Promise<Buffer | undefined>;
 
 /** Calls a private bucket in path style, which every self-hosted store understands. */
 export function connectToS3(settings: Settings): S3Call {
-  const { S3_ENDPOINT = '', S3_BUCKET, S3_ACCESS_KEY_ID = '', S3_SECRET_ACCESS_KEY = '' } = settings;
+  const {
+    S3_ENDPOINT = '',
+    S3_BUCKET,
+    S3_ACCESS_KEY_ID = '',
+    S3_SECRET_ACCESS_KEY = '',
+  } = settings;
   const bucket = `${S3_ENDPOINT.replace(/\/$/, '')}/${S3_BUCKET}`;
   const client = new AwsClient({
     accessKeyId: S3_ACCESS_KEY_ID,

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { inject, onTestFinished } from 'vitest';
 import { runSql } from './postgres';
+import { ServerProcess } from './process';
 import { Town } from './town';
 
 export * from './client';
@@ -30,4 +31,11 @@ export async function scratchFolder(): Promise<string> {
   const folder = await mkdtemp(join(tmpdir(), 'giveaway-test-'));
   onTestFinished(() => rm(folder, { recursive: true, force: true }));
   return folder;
+}
+
+/** The built server as a process of its own, ended with the test. */
+export async function spawnServer(env, command?): Promise<ServerProcess> {
+  const server = await ServerProcess.start(env, command);
+  onTestFinished(async () => void (await server.stop('SIGKILL')));
+  return server;
 }

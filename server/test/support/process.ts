@@ -5,7 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { builtPath } from '../../src/platform/paths';
 import type { Environment } from '../../src/platform/settings';
 
-const CLI = [process.execPath, builtPath('server', 'cli.js')];
+export const CLI = [process.execPath, builtPath('server', 'cli.js')];
 /** A command that wrongly keeps running must not outlive its test. */
 const COMMAND_TIMEOUT_MS = 100_000;
 

@@ -1,0 +1,113 @@
+import { spawnSync } from 'node:child_process';
+import { randomBytes, randomUUID } from 'node:crypto';
+import { rm, writeFile } from 'node:fs/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { expect, test } from 'vitest';
+import {
+  emptyDatabase,
+  jpeg,
+  openTown,
+  outcomeOf,
+  scratchFolder,
+  signUp,
+  spawnServer,
+} from '../support';
+import { ask } from '../support/chat';
+import { freePort } from '../support/postgres';
+import { CLI } from '../support/process';
+import { smtpSettings, startSmtp } from '../support/smtp';
+
+test(
+  '20 rounds of kill -9 under writes lose no acknowledged post, photo or message',
+  { timeout: 400_000 },
+  async () => {
+    const env = {
+      ...(await emptyDatabase()),
+      DATA_DIR: await scratchFolder(),
+      PORT: String(await freePort()),
+    };
+    let server = await spawnServer(env);
+    const [owner, visitor] = [await signUp(server), await signUp(server)];
+    const params = { id: await ask(visitor, (await owner.post()).id) };
+    const acknowledged = { posts: [], photos: [], messages: [] };
+
+    for (let round = 0; round < 20; round++) {
+      const giver = await signUp(server);
+      const writes = {
+        posts: async () => (await giver.post()).id,
+        photos: async () => [giver, await giver.upload()],
+        messages: async () =>
+          (await visitor.call('sendMessage', { params, body: { text: randomUUID() } })).id,
+      };
+      const writeOnce = async kind => acknowledged[kind].push(await writes[kind]());
+      await Promise.all(Object.keys(writes).map(writeOnce));
+      const writers = Promise.allSettled(
+        Object.keys(writes).map(async kind => {
+          for (let count = 0; count < 500; count++) await writeOnce(kind);
+        }),
+      );
+      await sleep(5 + ((round * 37) % 90));
+      await server.stop('SIGKILL');
+      await writers;
+      server = await spawnServer(env);
+    }
+
+    for (const id of acknowledged.posts) {
+      const { photoKeys } = await visitor.call('getPost', { params: { id } });
+      acknowledged.photos.push([visitor, photoKeys[0]]);
+    }
+    for (const [person, key] of acknowledged.photos)
+      expect(await person.outcome('getPhoto', { params: { key } })).toBe('200');
+    const stored = [];
+    for (let cursor; cursor !== null;) {
+      const page = await owner.call('messages', { params, query: { cursor } });
+      stored.push(...page.items.map(message => message.id));
+      cursor = page.nextCursor;
+    }
+    expect(stored).toEqual(expect.arrayContaining(acknowledged.messages));
+  },
+);
+
+test('with the mail server down, sign-in says so and works again once it is back', async () => {
+  const port = await freePort();
+  const town = await openTown({ ...smtpSettings(port), LOG_LEVEL: 'silent' });
+  const request = () =>
+    town.stranger.outcome('requestCode', { body: { email: 'ada@example.org' } });
+  for (let attempt = 0; attempt < 8; attempt++)
+    expect(await request()).toBe('503 mail_unavailable');
+  await startSmtp(port);
+  expect(await request()).toBe('200');
+});
+
+/** A small disk that only the server sees, which takes Linux's mount namespaces. */
+const onSmallDisk = folder => [
+  'unshare',
+  '-rm',
+  'sh',
+  '-c',
+  'mount -t tmpfs -o size=16m tmpfs "$0" && exec "$@"',
+  folder,
+];
+const [unshare, ...probe] = onSmallDisk('/mnt');
+
+test.runIf(spawnSync(unshare, [...probe, 'true']).status === 0)(
+  'a full disk is named, loses nothing, and heals once there is room',
+  async () => {
+    const DATA_DIR = await scratchFolder();
+    const server = await spawnServer({ DATA_DIR }, [...onSmallDisk(DATA_DIR), ...CLI]);
+    const me = await signUp(server);
+    await me.post({ title: 'Before' });
+
+    const ballast = `/proc/${server.child.pid}/root${DATA_DIR}/ballast`;
+    await expect(writeFile(ballast, randomBytes(17 * 2 ** 20))).rejects.toThrow('ENOSPC');
+    expect(await outcomeOf(await me.sendPhoto(await jpeg()))).toBe('507 storage_full');
+    expect(await me.outcome('createPost', { body: { type: 'wanted', title: 'During' } })).toBe(
+      '507 storage_full',
+    );
+    expect(await me.feedTitles()).toEqual(['Before']);
+
+    await rm(ballast);
+    await me.post({ title: 'After' });
+    expect(await me.feedTitles()).toEqual(['After', 'Before']);
+  },
+);

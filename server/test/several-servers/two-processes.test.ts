@@ -1,0 +1,77 @@
+import { DAY_MS } from '@giveaway/core';
+import { expect, test } from 'vitest';
+import { signal } from '../../src/platform/signal';
+import { Client, emptyDatabase, openTown, scratchFolder, signUp, spawnServer } from '../support';
+import { ask } from '../support/chat';
+import { runCommand } from '../support/process';
+import { openSocket } from '../support/socket';
+
+async function twoProcesses() {
+  const env = { ...(await emptyDatabase()), DATA_DIR: await scratchFolder() };
+  const [east, west] = await Promise.all([spawnServer(env), spawnServer(env)]);
+  return { env, east, west };
+}
+
+test('a message and an alert cross from one process to the other, once each', async () => {
+  const { east, west } = await twoProcesses();
+  const [giver, seeker] = [await signUp(east), await signUp(west)];
+  const [giverSocket, seekerSocket] = [
+    await openSocket(east, giver),
+    await openSocket(west, seeker),
+  ];
+  await seeker.call('createAlert', { body: { keywords: 'bike', radiusKm: 10 } });
+
+  const post = await giver.post({ title: 'Kids bike' });
+  expect(await seekerSocket.next('notification:new')).toMatchObject({
+    kind: 'alert',
+    postId: post.id,
+  });
+  await ask(seeker, post.id, { text: 'Yes please' });
+  expect(await giverSocket.next('message:new')).toMatchObject({ text: 'Yes please' });
+  expect(await seekerSocket.received('notification:new')).toEqual([]);
+  expect(await giverSocket.received('message:new')).toEqual([]);
+});
+
+test('the post limit holds across processes', async () => {
+  const { east, west } = await twoProcesses();
+  const me = await signUp(east);
+  const clients = [me, new Client(west, me.token)];
+  const body = { type: 'wanted', title: 'Ladder' };
+  const outcomes = await Promise.all(
+    Array.from({ length: 26 }, (_, n) => clients[n % 2].outcome('createPost', { body })),
+  );
+  expect(outcomes.sort()).toEqual([...Array(20).fill('200'), ...Array(6).fill('409 post_limit')]);
+});
+
+test('a suspension in one process closes the socket in the other', async () => {
+  const { env, east, west } = await twoProcesses();
+  const [moderator, reporter, offender] = [
+    await signUp(east),
+    await signUp(east),
+    await signUp(west),
+  ];
+  await runCommand(['moderator', 'add', moderator.email], env);
+  const socket = await openSocket(west, offender);
+  await reporter.call('createReport', {
+    body: { targetType: 'user', targetId: offender.id, reason: 'spam', text: '' },
+  });
+  const [{ id }] = (await moderator.call('openReports')).items;
+
+  await moderator.call('suspendReported', { params: { id }, body: { reason: 'spam' } });
+  await socket.closed;
+  expect(await offender.outcome('feed')).toMatch(/^40[13] /);
+});
+
+test('each job is taken by one server only', async () => {
+  const first = await openTown();
+  const second = await openTown({ DATABASE_URL: first.env.DATABASE_URL });
+  const job = signal<number>('test.count');
+  const runs = [];
+  for (const town of [first, second]) town.ctx.jobs.handle(job, async n => void runs.push(n));
+  await first.ctx.transact(async tx => {
+    for (let n = 0; n < 200; n++) await tx.enqueue(job, n, tx.now() + DAY_MS);
+  });
+
+  await Promise.all([first.advance(DAY_MS), second.advance(DAY_MS)]);
+  expect(runs.sort((a, b) => a - b)).toEqual([...Array(200).keys()]);
+});

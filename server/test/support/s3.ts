@@ -1,0 +1,70 @@
+import { spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { AwsClient } from 'aws4fetch';
+import { expect, onTestFinished, vi } from 'vitest';
+import { scratchFolder } from '.';
+import { freePort } from './postgres';
+
+/** SeaweedFS's `weed` is on the PATH. CI insists on it. */
+export const hasS3 = Boolean(process.env.CI) || !spawnSync('weed', ['version']).error;
+
+const credentials = { accessKey: 'test-key', secretKey: 'test-secret' };
+
+/** A real S3 store on this machine, with one private bucket. */
+export async function startS3() {
+  const folder = await scratchFolder();
+  const config = join(folder, 's3.json');
+  await writeFile(
+    config,
+    JSON.stringify({
+      identities: [{ name: 'town', credentials: [credentials], actions: ['Admin'] }],
+    }),
+  );
+  const ports = {};
+  for (const part of ['master', 'volume', 'filer', 's3']) {
+    for (const name of [`${part}.port`, `${part}.port.grpc`]) ports[name] = await freePort();
+  }
+  const options = {
+    ...ports,
+    dir: folder,
+    ip: '127.0.0.1',
+    'ip.bind': '127.0.0.1',
+    'master.telemetry': false,
+    'master.volumeSizeLimitMB': 16,
+    s3: true,
+    's3.config': config,
+    's3.port.iceberg': 0,
+  };
+  const flags = Object.entries(options).map(([name, value]) => `-${name}=${value}`);
+  const weed = spawn('weed', ['server', ...flags], { cwd: folder, stdio: 'ignore' });
+  const exited = once(weed, 'exit');
+  onTestFinished(async () => void (weed.kill('SIGKILL'), await exited));
+
+  const env = {
+    S3_ENDPOINT: `http://127.0.0.1:${ports['s3.port']}`,
+    S3_BUCKET: 'photos',
+    S3_ACCESS_KEY_ID: credentials.accessKey,
+    S3_SECRET_ACCESS_KEY: credentials.secretKey,
+  };
+  const client = new AwsClient({
+    accessKeyId: credentials.accessKey,
+    secretAccessKey: credentials.secretKey,
+    service: 's3',
+    retries: 0,
+  });
+  const put = path =>
+    client.fetch(`${env.S3_ENDPOINT}/${path}`, {
+      method: 'PUT',
+      body: path.includes('/') ? 'ready' : undefined,
+    });
+  await vi.waitFor(
+    async () => {
+      await put('photos');
+      expect((await put('photos/ready')).status).toBe(200);
+    },
+    { timeout: 90_000, interval: 300 },
+  );
+  return { env, freeze: () => weed.kill('SIGSTOP'), thaw: () => weed.kill('SIGCONT') };
+}
