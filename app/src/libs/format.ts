@@ -28,6 +28,8 @@ export function formatDay(iso: string): string {
   return near ? t(`chat.days.${near}`) : formatAs(ahead > 0 && ahead < 7 ? 'EEEE' : 'EEE, PP', iso);
 }
 
+export const formatDayTime = (iso: string): string => `${formatDay(iso)}, ${formatTime(iso)}`;
+
 export function formatAge(iso: string): string {
   const date = parseISO(iso);
   if (differenceInMinutes(new Date(), date) < 1) return t('common.justNow');

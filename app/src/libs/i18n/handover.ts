@@ -67,7 +67,7 @@ export const handover = defineTexts(
     check: {
       collected: 'Was it collected?',
       repaired: 'Was it repaired?',
-      timed: '{{name}} was due on {{time}}.',
+      timed: 'Agreed with {{name}}: {{time}}',
       untimed: 'Reserved for {{name}} for a few days now.',
       yes: 'Yes',
       no: 'No',
@@ -203,7 +203,7 @@ export const handover = defineTexts(
     check: {
       collected: 'Wurde es abgeholt?',
       repaired: 'Wurde es repariert?',
-      timed: '{{name}} wollte am {{time}} kommen.',
+      timed: 'Vereinbart mit {{name}}: {{time}}',
       untimed: 'Seit einigen Tagen für {{name}} reserviert.',
       yes: 'Ja',
       no: 'Nein',

@@ -2,7 +2,7 @@ import type { Conversation, Message } from '@giveaway/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, Text } from '../../components';
-import { formatDateTime, formatTime } from '../../libs/format';
+import { formatDayTime, formatTime } from '../../libs/format';
 import { useT } from '../../libs/i18n';
 import { makeStyles, radius, space } from '../../libs/theme';
 import { nameOf } from '../Safety/blocking';
@@ -28,7 +28,7 @@ function Notice({ message, conversation }: MessageRowProps): ReactElement {
       </Text>
       {!!pickupAt && (
         <Text variant="secondary" color="text" center>
-          {t('handover.pickupAt', { time: formatDateTime(pickupAt) })}
+          {t('handover.pickupAt', { time: formatDayTime(pickupAt) })}
         </Text>
       )}
     </View>

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Column, Icon, PostThumb, Text, Touchable } from '../../components';
-import { formatDateTime } from '../../libs/format';
+import { formatDayTime } from '../../libs/format';
 import { useT } from '../../libs/i18n';
 import { makeStyles, readable, space } from '../../libs/theme';
 import { useApiQuery } from '../../services/api';
@@ -35,7 +35,7 @@ export function PostBar({ conversation }: { conversation: Conversation }): React
             </Text>
             <Text variant="secondary" color="accent" numberOfLines={2}>
               {standingOf(conversation) ?? t(`common.types.${about.type}`)}
-              {!!pickupAt && ` · ${formatDateTime(pickupAt)}`}
+              {!!pickupAt && ` · ${formatDayTime(pickupAt)}`}
             </Text>
           </Column>
           {about.visible && <Icon name="chevron-right" color="muted" />}

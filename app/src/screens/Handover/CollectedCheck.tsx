@@ -1,7 +1,7 @@
 import type { Handover, Post } from '@giveaway/core';
 import { useState, type ReactElement } from 'react';
 import { Banner, InlineError } from '../../components';
-import { formatDateTime } from '../../libs/format';
+import { formatDayTime } from '../../libs/format';
 import { useT } from '../../libs/i18n';
 import { ButtonRow } from './ButtonRow';
 import { NoShowSheet } from './NoShowSheet';
@@ -22,7 +22,7 @@ export function CollectedCheck({
   const [sheet, setSheet] = useState<'noShow' | 'newTime'>();
   const close = (): void => setSheet(undefined);
   const name = chosen?.displayName ?? t('handover.someone');
-  const time = post.pickupAt && formatDateTime(post.pickupAt);
+  const time = post.pickupAt && formatDayTime(post.pickupAt);
   return (
     <>
       <Banner

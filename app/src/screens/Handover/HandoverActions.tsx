@@ -2,7 +2,7 @@ import type { Handover, Post } from '@giveaway/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Banner, Button, Text } from '../../components';
-import { formatDateTime } from '../../libs/format';
+import { formatDayTime } from '../../libs/format';
 import { useT } from '../../libs/i18n';
 import { useMe } from '../../stores/session.store';
 import { ButtonRow } from './ButtonRow';
@@ -20,7 +20,7 @@ interface ActionsProps {
 
 function Reservation({ post, title }: { post: Post; title: string }): ReactElement {
   const t = useT();
-  const time = post.pickupAt && formatDateTime(post.pickupAt);
+  const time = post.pickupAt && formatDayTime(post.pickupAt);
   const text = time ? t('handover.pickupAt', { time }) : t('handover.noPickupYet');
   return <Banner icon="bookmark-check-outline" title={title} text={text} />;
 }

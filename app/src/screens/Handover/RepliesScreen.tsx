@@ -9,7 +9,7 @@ import {
   RowCard,
   Screen,
 } from '../../components';
-import { formatDateTime } from '../../libs/format';
+import { formatDayTime } from '../../libs/format';
 import { useT } from '../../libs/i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { useApiList, useApiQuery } from '../../services/api';
@@ -29,7 +29,7 @@ function Replies({ post }: { post: Post }): ReactElement {
   const [reserving, setReserving] = useState<Person>();
   const isReserved = post.status === 'reserved';
   const chosen = isReserved && handover?.chosen;
-  const time = post.pickupAt && formatDateTime(post.pickupAt);
+  const time = post.pickupAt && formatDayTime(post.pickupAt);
 
   const header = (
     <RowCard

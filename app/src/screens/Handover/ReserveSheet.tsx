@@ -10,7 +10,7 @@ import {
   Sheet,
   Text,
 } from '../../components';
-import { formatDay, formatTime } from '../../libs/format';
+import { formatDayTime } from '../../libs/format';
 import { useT } from '../../libs/i18n';
 import { useApiMutation } from '../../services/api';
 import { suggestedPickups } from './pickupTimes';
@@ -66,7 +66,7 @@ export function ReserveSheet({ post, person, onClose }: ReserveSheetProps): Reac
         {suggestedPickups(now).map(time => (
           <Chip
             key={time}
-            label={`${formatDay(time)}, ${formatTime(time)}`}
+            label={formatDayTime(time)}
             selected={pickupAt === time}
             onPress={() => setPickupAt(time)}
           />

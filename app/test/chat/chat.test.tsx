@@ -1,0 +1,78 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { retryDelay } from '../../src/services/socket';
+import { answerDialog, neighbour, openApp, press, setConnected, user } from '../support/app';
+
+async function chatting() {
+  const [ada, ben] = [await neighbour('Ada'), await neighbour('Ben')];
+  const post = await ada.post();
+  const { id } = await ben.api('startConversation', { body: { postId: post.id } });
+  await ben.api('sendMessage', { params: { id }, body: { text: 'Still there?' } });
+  const latest = async () => (await ada.api('messages', { params: { id } })).items;
+  return { ada, ben, post, id, latest };
+}
+
+async function write(text) {
+  await user.paste(await screen.findByLabelText('Message'), text);
+  await press('Send');
+}
+
+test('a message arrives over the socket and is marked as read', async () => {
+  const { ada, ben, id } = await chatting();
+  await openApp({ as: ada, at: '/chats' });
+  await press('Ben, Oak chair, Still there?, 1 new');
+  await screen.findByText('Your first chat with each other');
+  await ben.api('sendMessage', { params: { id }, body: { text: 'I have a van' } });
+  await screen.findByText('I have a van');
+  await waitFor(async () => expect(await ada.api('unreadMessages')).toEqual({ count: 0 }));
+});
+
+test('offline messages wait; a refused one keeps its text and says why', async () => {
+  const { ada, ben, id, latest } = await chatting();
+  await openApp({ as: ben, at: `/chats/${id}` });
+  await screen.findByText('Still there?');
+  await setConnected(false);
+  await write('On my way');
+  await screen.findByText('Offline – messages will send when connected');
+  await screen.findByText('Waiting to send');
+  await setConnected(true);
+  await waitFor(async () => expect((await latest())[0].text).toBe('On my way'));
+
+  await setConnected(false);
+  await write('Too late');
+  await ada.api('blockUser', { params: { userId: ben.id } });
+  await setConnected(true);
+  expect(await screen.findByRole('alert')).toHaveTextContent(/closed to new messages/);
+  expect(screen.getByText('Too late')).toBeOnTheScreen();
+  expect(await latest()).toHaveLength(2);
+});
+
+test('the giver reserves from the chat, hands over and rates', async () => {
+  const { ada, ben, id } = await chatting();
+  await openApp({ as: ada, at: `/chats/${id}` });
+  await press('Reserve for Ben');
+  await press('Reserve');
+  await press('Mark handed over');
+  await screen.findByRole('radio', { name: /Ben/, checked: true });
+  await user.press(screen.getAllByRole('button', { name: 'Mark handed over' }).at(-1));
+  await press('Send rating');
+  await screen.findByText('Choose 1–5 stars');
+  await press('5 stars', 'radio');
+  await press('Send rating');
+  await waitFor(async () => expect((await ben.api('getMe')).ratingAvg).toBe(5));
+});
+
+test('the chosen person withdraws from the post', async () => {
+  const { ada, ben, post } = await chatting();
+  const params = { id: post.id };
+  await ada.api('reservePost', { params, body: { userId: ben.id } });
+  await openApp({ as: ben, at: `/posts/${post.id}` });
+  await press('Withdraw');
+  await answerDialog('Yes, withdraw');
+  await waitFor(async () => expect((await ada.api('getPost', { params })).status).toBe('active'));
+});
+
+test('reconnects back off up to half a minute', () => {
+  jest.spyOn(Math, 'random').mockReturnValue(0);
+  expect([0, 1, 2, 3, 20, 2000].map(retryDelay)).toEqual([500, 1000, 2000, 4000, 30_000, 30_000]);
+  Math.random.mockRestore();
+});

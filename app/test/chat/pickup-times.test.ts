@@ -1,0 +1,21 @@
+import { collectLabel, suggestedPickups } from '../../src/screens/Handover/pickupTimes';
+
+// 1 March 2027 is a Monday.
+const march = (day, hour = 12) => new Date(2027, 2, day, hour);
+
+test.each([
+  ['tomorrow', 1, 1, 'Can collect tomorrow'],
+  ['tomorrow', 1, 2, 'Can collect today'],
+  ['today', 1, 2, 'Could collect by 1 Mar 2027'],
+  ['weekend', 1, 7, 'Can collect at the weekend'],
+  ['weekend', 7, 8, 'Could collect by 7 Mar 2027'],
+])('"%s" said on day %i reads on day %i as "%s"', (collect, said, now, label) => {
+  expect(collectLabel({ collect, collectSaidAt: march(said).toISOString() }, march(now))).toBe(
+    label,
+  );
+});
+
+test('suggested pickups leave at least an hour', () => {
+  const times = [march(2, 10), march(2, 18), march(6, 11)].map(time => time.toISOString());
+  expect(suggestedPickups(march(1, 17))).toEqual(times);
+});
