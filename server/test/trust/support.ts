@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
@@ -27,9 +28,32 @@ export async function suspend(moderator, person, body = {}) {
   return moderator.call('suspendReported', { params: { id }, body });
 }
 
-export async function admit(admin, group, person, message?) {
-  await person.call('joinGroup', { params: { id: group.id }, body: { message } });
-  await admin.call('approveMember', { params: { id: group.id, userId: person.id } });
+export async function store({ ctx, now }, table, row) {
+  const stored = { id: randomUUID(), createdAt: now(), ...row };
+  await ctx.db.insertInto(table).values(stored).execute();
+  return stored;
+}
+
+/** A group whose first member is its admin. */
+export async function groupOf(town, members, pending = [], message = '') {
+  const group = await store(town, 'groups', {
+    name: 'Elm Street',
+    kind: 'club',
+    description: '',
+    memberCount: members.length,
+  });
+  for (const person of [...members, ...pending]) {
+    const isAdmin = person === members[0];
+    await store(town, 'memberships', {
+      id: undefined,
+      groupId: group.id,
+      userId: person.id,
+      status: members.includes(person) ? 'member' : 'pending',
+      isAdmin: Number(isAdmin),
+      message: isAdmin ? '' : message,
+    });
+  }
+  return group;
 }
 
 /** Every row of every table, as text by table. */

@@ -13,6 +13,7 @@ import {
 import { useT } from '../../libs/i18n';
 import { useApiMutation } from '../../services/api';
 import { forgetAccount } from '../../services/session.service';
+import { useMe } from '../../stores/session.store';
 import { ExportButton } from './ExportButton';
 
 const effects = [
@@ -23,10 +24,12 @@ const effects = [
 
 export default function DeleteAccountScreen(): ReactElement {
   const t = useT();
+  // The socket may end the session before the answer arrives.
+  const { id } = useMe();
   const deletion = useApiMutation('deleteMe', {
     invalidates: [],
     async onSuccess() {
-      await forgetAccount();
+      await forgetAccount(id);
       toast(t('settings.deletion.done'));
     },
   });
