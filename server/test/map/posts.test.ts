@@ -97,3 +97,12 @@ test('strangers and impossible boxes are refused', async () => {
     expect(await person.outcome('mapPosts', { query: { ...TOWN, ...wrong } })).toMatch(/^400 /);
   }
 });
+
+test('the map hides the posts of someone who blocked you', async () => {
+  const town = await openTown();
+  const [blocker, blocked] = [await town.signUp(), await town.signUp()];
+  await blocker.post({ title: 'For most' });
+  expect(await titlesIn(blocked, TOWN)).toEqual(['For most']);
+  await blocker.call('blockUser', { params: { userId: blocked.id } });
+  expect(await titlesIn(blocked, TOWN)).toEqual([]);
+});
