@@ -8,7 +8,7 @@ import { openTown } from '../support';
 
 const itemsOf = async (person, name, input) => (await person.call(name, input)).items;
 
-test('the demo has its story, is marked as one, and leaves nothing behind', async () => {
+test('the demo shows every feature, is marked as one, and leaves nothing behind', async () => {
   const town = await openDemo({
     PORT: '0',
     DATA_DIR: 'data',
@@ -19,6 +19,7 @@ test('the demo has its story, is marked as one, and leaves nothing behind', asyn
     const [maya, lena] = [await town.signIn(emailOf('maya')), await town.signIn(emailOf('lena'))];
     const feed = await itemsOf(maya, 'feed');
     expect(new Set(feed.map(post => post.type))).toEqual(new Set(POST_TYPES));
+    expect(feed.some(post => post.groupId)).toBe(true);
     for (const { description, owner } of feed) {
       expect(description).toContain('This is a demo post.');
       expect(owner.displayName).toMatch(/\(demo\)$/);
@@ -26,6 +27,8 @@ test('the demo has its story, is marked as one, and leaves nothing behind', asyn
 
     const onMine = title => ({ params: { id: feed.find(post => post.title === title).id } });
     expect(await itemsOf(maya, 'replies', onMine('Green desk lamp'))).toHaveLength(3);
+    expect(await itemsOf(maya, 'swapProposals', onMine('Wooden chess set'))).toHaveLength(1);
+    expect(await itemsOf(maya, 'loans', onMine('Sewing machine'))).toHaveLength(1);
     expect(await itemsOf(maya, 'myPosts', { query: { shelf: 'reserved' } })).toHaveLength(1);
     expect(await itemsOf(maya, 'matches')).toHaveLength(2);
     expect(await itemsOf(maya, 'places')).toHaveLength(6);

@@ -98,11 +98,21 @@ test('strangers and impossible boxes are refused', async () => {
   }
 });
 
-test('the map hides the posts of someone who blocked you', async () => {
+test('the map hides the posts of a closed group, and of someone who blocked you', async () => {
   const town = await openTown();
-  const [blocker, blocked] = [await town.signUp(), await town.signUp()];
+  const [admin, blocker, outsider] = [
+    await town.signUp(),
+    await town.signUp(),
+    await town.signUp(),
+  ];
+  const group = await admin.call('createGroup', {
+    body: { name: 'Allotments', kind: 'club', description: '' },
+  });
+  await admin.post({ title: 'For members', groupId: group.id });
   await blocker.post({ title: 'For most' });
-  expect(await titlesIn(blocked, TOWN)).toEqual(['For most']);
-  await blocker.call('blockUser', { params: { userId: blocked.id } });
-  expect(await titlesIn(blocked, TOWN)).toEqual([]);
+  expect(await titlesIn(outsider, TOWN)).toEqual(['For most']);
+
+  await blocker.call('blockUser', { params: { userId: outsider.id } });
+  expect(await titlesIn(outsider, TOWN)).toEqual([]);
+  expect(await titlesIn(admin, TOWN)).toEqual(['For most', 'For members']);
 });
