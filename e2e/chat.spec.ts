@@ -56,9 +56,9 @@ test('offline, a chat stays readable through a restart and its queue goes out on
   const page = await openApp(ben, `/chats/${id}`);
   await expect(page.getByRole('log').getByText('Is it still there?')).toBeVisible();
   await page.evaluate('navigator.serviceWorker.ready');
-  await page.waitForFunction(
-    `Object.values(localStorage).some(saved => saved.includes('["messages"'))`,
-  );
+  await expect
+    .poll(() => page.evaluate('Object.values(localStorage).join()'))
+    .toContain('["messages"');
 
   await page.context().setOffline(true);
   await expect(page.getByText(OFFLINE).last()).toBeVisible();
