@@ -75,9 +75,27 @@ async function takeOverEarlier(
     .execute();
 }
 
+/** A group's new post may match an alert too. Then only the match is kept, since it says more. */
+async function yieldsToMatch(tx: Tx, { userId, kind, postId }: NewNotification): Promise<boolean> {
+  if (kind === 'alert') {
+    await tx.db
+      .deleteFrom('notifications')
+      .where(row => row.and({ userId, onceKey: `groupPost:${postId}` }))
+      .execute();
+  }
+  if (kind !== 'groupPost') return false;
+  const match = await tx.db
+    .selectFrom('notifications')
+    .select('seq')
+    .where(row => row.and({ userId, onceKey: `alert:${postId}` }))
+    .executeTakeFirst();
+  return match !== undefined;
+}
+
 /** Returns whether it was stored: not for a repeated `onceKey`, nor with its switch off. */
 export async function notify(tx: Tx, notification: NewNotification): Promise<boolean> {
   if (!(await isWanted(tx, notification))) return false;
+  if (await yieldsToMatch(tx, notification)) return false;
   const { kind, actorId, conversationId } = notification;
   const stored = await tx.db
     .insertInto('notifications')

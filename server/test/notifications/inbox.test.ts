@@ -109,6 +109,16 @@ describe('a match leaves inbox and count', () => {
   });
 });
 
+it.each([
+  ['alert', 'groupPost'],
+  ['groupPost', 'alert'],
+])('keeps only the match when %s and %s come for one post', async (...kinds) => {
+  const { giver, inbox, store } = await openWatching();
+  const { id: postId } = await giver.post();
+  for (const kind of kinds) await store({ kind, postId, onceKey: `${kind}:${postId}` });
+  expect((await inbox()).items.map(n => n.kind)).toEqual(['alert']);
+});
+
 it('tells of a decision despite a block, without naming who made it', async () => {
   const { seeker, giver, inbox, store } = await openWatching();
   const { id: postId } = await seeker.post();
@@ -187,6 +197,7 @@ it('keeps a push token for its last owner, until it is removed or its session en
 
   expect(await register(town.stranger, 'phone')).toBe('401 signed_out');
   expect(await register(seeker, 'phone', 'fax')).toBe('400 invalid');
+  expect(await register(seeker, '\u0000')).toBe('400 invalid');
   await register(seeker, 'earlier');
   await register(seeker, 'phone');
   await giver.call('unregisterPushToken', { body: { token: 'phone' } });
