@@ -4,6 +4,7 @@ export const account = defineTexts(
   {
     headline: 'Good things,\njust next door',
     pitch: 'Give away, swap, lend and ask among neighbours. Always free, with no ads.',
+    withProvider: { google: 'Continue with Google', apple: 'Continue with Apple' },
     withEmail: 'Continue with e-mail',
     signIn: 'Sign in',
     emailTitle: 'What’s your e-mail address?',
@@ -73,6 +74,7 @@ export const account = defineTexts(
     headline: 'Gute Dinge,\ngleich nebenan',
     pitch:
       'Verschenken, tauschen, leihen und suchen in der Nachbarschaft. Kostenlos und ohne Werbung.',
+    withProvider: { google: 'Weiter mit Google', apple: 'Weiter mit Apple' },
     withEmail: 'Weiter mit E-Mail',
     signIn: 'Anmelden',
     emailTitle: 'Wie lautet deine E-Mail-Adresse?',

@@ -1,0 +1,95 @@
+import { expect, test } from 'vitest';
+import { groupOf, on, seat, statusOf, threeNeighbours } from './setting';
+
+test('outsiders find a group by name and see only its outside', async () => {
+  const { ann, ben } = await threeNeighbours();
+  const group = await groupOf(ann);
+  const find = async (q: string) => (await ben.call('groups', { query: { q } })).items;
+  expect(await find('100% GAERT')).toEqual([{ ...group, myStatus: null, adminIds: [] }]);
+  expect(await find('g_rt')).toEqual([]);
+  expect(await ben.outcome('groupMembers', on(group))).toBe('404 not_found');
+  expect(await ben.outcome('groupPosts', on(group))).toBe('404 not_found');
+});
+
+test('only admins see and answer requests, name admins and remove members', async () => {
+  const { ann, ben, cem } = await threeNeighbours();
+  const group = await groupOf(ann, ben);
+  await cem.call('joinGroup', { ...on(group), body: { message: 'Plot 7' } });
+  const pending = { ...on(group), query: { status: 'pending' } } as const;
+  expect(await ben.outcome('groupMembers', pending)).toBe('403 admins_only');
+  for (const action of ['approveMember', 'removeMember', 'nameAdmin'] as const) {
+    expect(await ben.outcome(action, seat(group, cem))).toBe('403 admins_only');
+  }
+  expect((await ann.call('groupMembers', pending)).items).toMatchObject([{ message: 'Plot 7' }]);
+  await ann.call('removeMember', seat(group, cem));
+  expect((await cem.call('notifications')).items).toMatchObject([{ kind: 'groupDeclined' }]);
+  expect(await ann.call('getGroup', on(group))).toMatchObject({ memberCount: 2, pendingCount: 0 });
+});
+
+test('a group post reaches members only, and removal ends access and reservations', async () => {
+  const { town, ann, ben, cem } = await threeNeighbours();
+  const group = await groupOf(ann, ben);
+  await cem.call('joinGroup', on(group));
+  await cem.call('createAlert', { body: { keywords: 'chair', radiusKm: 5 } });
+  const post = await ann.post({ groupId: group.id });
+  await town.settle();
+  const photo = { params: { key: post.photoKeys[0]! } };
+  expect((await ben.call('notifications')).items[0]).toMatchObject({ kind: 'groupPost' });
+  expect(await ben.feedTitles({ q: 'chair' })).toEqual([post.title]);
+  expect((await cem.call('notifications')).items).toEqual([]);
+
+  await ann.call(
+    'acceptSwap',
+    on(await ben.call('proposeSwap', { ...on(post), body: { offeredText: 'Jam' } })),
+  );
+  await ann.call('removeMember', seat(group, ben));
+  expect(await statusOf(ann, post)).toBe('active');
+  for (const outsider of [ben, cem]) {
+    expect(await outsider.feedTitles()).toEqual([]);
+    expect(await outsider.feedTitles({ q: 'chair' })).toEqual([]);
+    expect((await outsider.call('matches')).items).toEqual([]);
+    expect(await outsider.outcome('getPost', on(post))).toBe('404 not_found');
+    expect(await outsider.outcome('getPhoto', photo)).toBe('404 not_found');
+  }
+});
+
+test('of two admins leaving at once, one stays', async () => {
+  const { ann, ben } = await threeNeighbours();
+  const group = await groupOf(ann, ben);
+  expect(await ann.outcome('removeMember', seat(group, ann))).toBe('409 last_admin');
+  await ann.call('nameAdmin', seat(group, ben));
+  const outcomes = await Promise.all(
+    [ann, ben].map(admin => admin.outcome('removeMember', seat(group, admin))),
+  );
+  expect(outcomes.sort()).toEqual(['200', '409 last_admin']);
+});
+
+test('a deleted last admin hands the group on, and an empty group is gone', async () => {
+  const { ann, ben, cem } = await threeNeighbours();
+  const group = await groupOf(ann, ben);
+  await ann.call('deleteMe');
+  expect(await ben.call('getGroup', on(group))).toMatchObject({
+    adminIds: [ben.id],
+    memberCount: 1,
+  });
+  await ben.call('deleteMe');
+  expect(await cem.outcome('joinGroup', on(group))).toBe('404 not_found');
+});
+
+test('admins hide and restore posts of their own group only', async () => {
+  const { ann, ben } = await threeNeighbours();
+  const group = await groupOf(ann, ben);
+  const post = await ben.post({ groupId: group.id });
+  const target = { params: { id: group.id, postId: post.id } };
+  const open = { params: { id: group.id, postId: (await ben.post()).id } };
+  expect(await ann.outcome('hideGroupPost', open)).toBe('404 not_found');
+  await ann.call('hideGroupPost', target);
+  expect((await ann.call('groupPosts', on(group))).items).toEqual([]);
+  const hidden = await ann.call('groupPosts', { ...on(group), query: { status: 'hidden' } });
+  expect(hidden.items).toMatchObject([{ id: post.id }]);
+  for (const action of ['hideGroupPost', 'restoreGroupPost'] as const) {
+    expect(await ben.outcome(action, target)).toBe('403 admins_only');
+  }
+  await ann.call('restoreGroupPost', target);
+  expect(await statusOf(ben, post)).toBe('active');
+});
