@@ -84,3 +84,20 @@ test('check 9: a group post shows only once the admin has approved', async ({ to
   await button(anns, 'Remove from group').click();
   await expect(home.getByText('Wooden chair')).toHaveCount(0);
 });
+
+test('a repair request is answered and marked repaired', async ({ town, openApp }) => {
+  const [ann, ben] = [await town.signUp({ name: 'Ann' }), await town.signUp({ name: 'Ben' })];
+  const { id } = await ann.post({ type: 'repair', title: 'Broken toaster', photoKeys: [] });
+  const bens = await openApp(ben, `/posts/${id}`);
+  await button(bens, 'I can help').click();
+  await text(bens, 'I can help with this').click();
+  await expect
+    .poll(async () => (await ann.call('replies', { params: { id } })).items.length)
+    .toBe(1);
+
+  const anns = await openApp(ann, `/posts/${id}`);
+  await button(anns, 'Mark repaired').click();
+  await anns.getByRole('dialog').getByText('Ben').click();
+  await anns.getByRole('dialog').getByRole('button', { name: 'Mark repaired' }).click();
+  await expect.poll(() => ben.outcome('rate', { params: { id }, body: { stars: 5 } })).toBe('200');
+});
