@@ -40,7 +40,17 @@ test('the server serves the route table and nothing undeclared', async () => {
 
 test('only these routes are open to someone who is signed out', () => {
   expect(entries.flatMap(([name, { access }]) => (access === 'public' ? name : [])).sort()).toEqual(
-    ['health', 'mapTile', 'openApi', 'requestCode', 'searchTowns', 'verifyCode'],
+    [
+      'health',
+      'mapTile',
+      'openApi',
+      'requestCode',
+      'searchTowns',
+      'signInNonce',
+      'signInProviders',
+      'signInWithProvider',
+      'verifyCode',
+    ],
   );
 });
 
