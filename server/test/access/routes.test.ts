@@ -16,6 +16,7 @@ const OUTSIDE_THE_TABLE = [
   'GET /.well-known/assetlinks.json',
   'GET /unsubscribe/:userId/:signature',
   'POST /unsubscribe/:userId/:signature',
+  'POST /auth/apple/return',
   ...PUBLIC_PAGES.map(page => `GET /${page}`),
 ];
 
