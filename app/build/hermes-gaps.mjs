@@ -10,19 +10,18 @@ const GAPS = [
   /\b(localStorage|indexedDB|document)\.\w/,
 ];
 
-/** Packages that were read, with the gaps that they test for first or that we never lead them to. */
-const HARMLESS = {
-  'date-fns': /RelativeTimeFormat/,
-  expo: /^document/,
-  i18next: /PluralRules/,
-  'react-native': /^document/,
-  'react-native-image-picker': /^document/,
-};
+/** Libraries that test for these first, or hold them in code that only browsers run. */
+const HARMLESS = [
+  /^date-fns: Intl.RelativeTimeFormat/,
+  /^i18next: Intl.PluralRules/,
+  /^(expo|react-native(-(actions-sheet|gesture-handler|image-picker|reanimated))?): document/,
+  /^@sentry[\w/-]+: (document|indexedDB|WebAssembly|crypto)/,
+];
 
 export function lackingInHermes({ path, name, code }) {
   if (path.endsWith('.json')) return [];
   const statements = code.replace(/\/\*[^]*?\*\/|^\s*\/\/.*$/gm, '');
   return GAPS.flatMap(gap => gap.exec(statements)?.[0] ?? [])
-    .filter(use => !HARMLESS[name]?.test(use))
+    .filter(use => !HARMLESS.some(known => known.test(`${name}: ${use}`)))
     .map(use => `${path}: ${use}`);
 }

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import Home from '../screens/Home/HomeScreen';
 import { useMe } from '../stores/session.store';
 import { lazyScreen } from './lazyScreen';
 import { TabBar } from './TabBar';
@@ -7,7 +8,6 @@ import type { TabParams } from './types';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
-const Home = lazyScreen(() => import('../screens/Home/HomeScreen'));
 const NearbyMap = lazyScreen(() => import('../screens/Map/MapScreen'));
 const Chats = lazyScreen(() => import('../screens/Chats/ChatsScreen'));
 const Groups = lazyScreen(() => import('../screens/Groups/GroupsScreen'));

@@ -6,4 +6,4 @@ export interface ScreenRoute {
   load: () => Promise<{ default: ComponentType<never> }>;
 }
 
-export type FeatureRoutes<Params> = { [Name in keyof Params]?: ScreenRoute };
+export type FeatureRoutes<Params> = { [Name in keyof Params]: ScreenRoute };

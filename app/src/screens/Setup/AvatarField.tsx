@@ -8,7 +8,7 @@ import { forgetPhotos, uploadPhoto } from '../../services/photos';
 import { updateMe } from '../../services/session.service';
 import { useMe } from '../../stores/session.store';
 
-const SIZE = 88;
+const SIZE = 80;
 
 async function saveAvatar(avatarKey: string | null): Promise<void> {
   if (avatarKey) await uploadPhoto(avatarKey);
@@ -31,7 +31,7 @@ export function AvatarField({ name }: { name: string }): ReactElement {
 
   return (
     <Column gap="sm">
-      <Row gap="lg">
+      <Row gap="md">
         {avatarKey || name.trim() ? (
           <Avatar name={name} photoKey={avatarKey} size={SIZE} />
         ) : (
