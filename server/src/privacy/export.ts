@@ -1,4 +1,4 @@
-import { Readable } from 'node:stream';
+import { PassThrough, Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import { sql } from 'kysely';
 import { ZipFile } from 'yazl';
@@ -48,15 +48,15 @@ async function fill(
   userId: string,
   signal: AbortSignal,
 ): Promise<void> {
-  function add(name: string, content: AsyncIterable<string> | Buffer): Promise<void> {
-    const source = Readable.from(content, { objectMode: false });
+  function add(name: string, source: Readable): Promise<void> {
     zip.addReadStream(source, name, { compress: name.endsWith('.json') });
     return finished(source, { signal });
   }
 
   for (const holding of HOLDINGS) {
     const { table, exported } = holding;
-    if (Array.isArray(exported)) await add(`${table}.json`, jsonOf(ctx, holding, exported, userId));
+    if (Array.isArray(exported))
+      await add(`${table}.json`, Readable.from(jsonOf(ctx, holding, exported, userId)));
   }
   const photos = await ctx.db
     .selectFrom('photos')
@@ -65,7 +65,8 @@ async function fill(
     .execute();
   for (const { key } of photos) {
     const jpeg = await ctx.photos.get(key, 'full');
-    if (jpeg) await add(`photos/${key}.jpg`, jpeg);
+    // The zip keeps its sources to the end, and `Readable.from` would keep each photo with them.
+    if (jpeg) await add(`photos/${key}.jpg`, new PassThrough().end(jpeg));
   }
   zip.end();
 }

@@ -1,7 +1,10 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { finished } from 'node:stream/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
 import { pino } from 'pino';
 import { expect, test, vi } from 'vitest';
 import { exportAccount } from '../../src/privacy/export';
@@ -98,6 +101,26 @@ test('the export reads no further than its reader, and stops when that leaves', 
   zip.destroy();
   await sleep(100);
   expect(reads.mock.calls.length).toBeLessThan(10);
+});
+
+test('the export lets go of the photos that it has sent', async () => {
+  setFlagsFromString('--expose-gc');
+  const town = await openTown();
+  const ada = await town.signUp();
+  for (let count = 0; count < 12; count++) await ada.upload();
+  const sent = [];
+  let held;
+  town.ctx.photos.get = async () => {
+    await sleep(0);
+    runInNewContext('gc')();
+    held = sent.filter(photo => photo.deref()).length;
+    const photo = randomBytes(200_000);
+    sent.push(new WeakRef(photo));
+    return photo;
+  };
+  await finished(exportAccount(town.ctx, ada.id).resume());
+  expect(sent).toHaveLength(12);
+  expect(held).toBeLessThan(4);
 });
 
 test('a fault breaks the download off and leaves the server running', async () => {
