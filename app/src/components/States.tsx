@@ -88,5 +88,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xxl,
     paddingVertical: 40,
   },
-  action: { marginTop: space.sm, minWidth: 180, maxWidth: '100%' },
+  action: { marginTop: space.sm, minWidth: 150, maxWidth: '100%' },
 });
