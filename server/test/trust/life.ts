@@ -3,8 +3,8 @@ import { ask, thread } from '../support/chat';
 import { block, groupOf, moderatorOf, report, store } from './support';
 
 /** All that Ada types holds this word, and all that is private to Ben holds his. */
-export const ADA = /quokka|52\.5213|13\.4071/i;
-export const BEN_PRIVATE = /wombat|52\.5189|13\.4022/i;
+export const ADA = /quokka|52\.52131\b|13\.40711\b/i;
+export const BEN_PRIVATE = /wombat|52\.51891\b|13\.40221\b/i;
 
 const day = (town, ahead) => new Date(town.now() + ahead * DAY_MS).toISOString().slice(0, 10);
 
