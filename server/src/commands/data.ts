@@ -45,7 +45,9 @@ export function addDataCommands(program: Command): void {
     .action((file: string, { overwrite }: { overwrite: boolean }) =>
       withContext(async ctx => {
         // Every feature has a part in deleting an account again.
-        await plugInFeatures(ctx, await createFastify(ctx));
+        const fastify = await createFastify(ctx);
+        await plugInFeatures(ctx, fastify);
+        await fastify.close();
         console.log(describe(await restoreBackup(ctx, file, overwrite, printedProgress())));
       }),
     );

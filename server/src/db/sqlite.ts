@@ -14,6 +14,18 @@ import { LRUCache } from 'lru-cache';
 import type { Database, Tables } from './database';
 
 class EagerDriver extends SqliteDriver {
+  constructor(
+    config: { database: SqliteDatabase },
+    private readonly sqlite: Sqlite.Database,
+  ) {
+    super(config);
+  }
+
+  /** On a full disk SQLite has rolled back already, and failing to do so again would hide why. */
+  override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
+    if (this.sqlite.inTransaction) await super.rollbackTransaction(connection);
+  }
+
   /** A deferred transaction would fail, not wait, when a command writes at the same time. */
   override async beginTransaction(connection: DatabaseConnection): Promise<void> {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
@@ -46,7 +58,7 @@ export function openSqlite(file: string): Database {
   const config = { database: withStatementCache(sqlite) };
   const standard = new SqliteDialect(config);
   const dialect: Dialect = {
-    createDriver: () => new EagerDriver(config),
+    createDriver: () => new EagerDriver(config, sqlite),
     createAdapter: () => new TransactionalAdapter(),
     createQueryCompiler: () => standard.createQueryCompiler(),
     createIntrospector: db => standard.createIntrospector(db),

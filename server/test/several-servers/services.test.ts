@@ -71,8 +71,8 @@ test.runIf(hasS3)(
     const [earlier] = (await new Client(small, token).post()).photoKeys;
     const { DATABASE_URL } = await emptyDatabase();
     expect(
-      (await runCommand(['move-to-postgres', DATABASE_URL], { ...small.env, ...s3.env })).code,
-    ).toBe(0);
+      await runCommand(['move-to-postgres', DATABASE_URL], { ...small.env, ...s3.env }),
+    ).toMatchObject({ code: 0, stderr: '' });
 
     const start = async () =>
       new Client(
