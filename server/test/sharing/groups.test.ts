@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { openSocket } from '../support/socket';
 import { groupOf, on, seat, statusOf, threeNeighbours } from './setting';
 
 test('outsiders find a group by name and see only its outside', async () => {
@@ -92,4 +93,31 @@ test('admins hide and restore posts of their own group only', async () => {
   }
   await ann.call('restoreGroupPost', target);
   expect(await statusOf(ben, post)).toBe('active');
+});
+
+test('neither a link nor a socket tells an outsider of a group post', async () => {
+  const { town, ann, ben, cem } = await threeNeighbours();
+  const group = await groupOf(ann, ben);
+  await town.settle();
+  const [member, outsider] = [await openSocket(town, ben), await openSocket(town, cem)];
+  const post = await ann.post({ groupId: group.id });
+  await town.settle();
+  expect(await member.received('notification:new')).toMatchObject([{ postId: post.id }]);
+  expect(await outsider.received('notification:new')).toEqual([]);
+  expect(await (await fetch(`${town.url}/posts/${post.id}`)).text()).not.toContain(post.title);
+
+  await ann.call('removeMember', seat(group, ben));
+  expect(await member.next('access:changed')).toEqual({});
+});
+
+test('a create can be repeated by its creator only, even at the limit of 50 groups', async () => {
+  const { ann, ben } = await threeNeighbours();
+  const group = await groupOf(ann);
+  for (let count = 1; count < 50; count++) await groupOf(ann);
+  const body = { name: group.name, kind: group.kind };
+  expect(await ann.outcome('createGroup', { body })).toBe('409 group_limit');
+  expect(await ann.call('createGroup', { body: { ...body, id: group.id } })).toEqual(group);
+  expect(await ben.outcome('createGroup', { body: { ...body, id: group.id } })).toBe(
+    '409 id_taken',
+  );
 });

@@ -67,3 +67,24 @@ test('a block ends pending proposals between the two only', async () => {
   expect((await ben.call('getSwapProposal', on(swap))).status).toBe('withdrawn');
   expect((await cem.call('getSwapProposal', on(other))).status).toBe('pending');
 });
+
+test.each([
+  ['declineSwap', 'ann', 'declined'],
+  ['withdrawSwap', 'ben', 'withdrawn'],
+] as const)('%s is final, and a repeated create does not undo it', async (answer, who, status) => {
+  const { offer, swap, ...people } = await proposed();
+  await people[who].call(answer, on(swap));
+  const again = { ...offer, body: { ...offer.body, id: swap.id } };
+  expect(await people.ben.call('proposeSwap', again)).toMatchObject({ id: swap.id, status });
+  expect(await people.cem.outcome('proposeSwap', again)).toBe('409 id_taken');
+  expect(await people.ann.outcome('acceptSwap', on(swap))).toBe('409 wrong_state');
+});
+
+test('a give post takes proposals, and a repair request does not', async () => {
+  const { ann, ben } = await threeNeighbours();
+  const body = { offeredText: 'Jam' };
+  expect(await ben.outcome('proposeSwap', { ...on(await ann.post()), body })).toBe('200');
+  expect(
+    await ben.outcome('proposeSwap', { ...on(await ann.post({ type: 'repair' })), body }),
+  ).toBe('409 not_swappable');
+});
