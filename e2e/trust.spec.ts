@@ -239,15 +239,17 @@ test('the public pages are accessible without signing in', async ({ openApp }) =
 
 test('Sentry is not loaded without a DSN', async ({ town, openApp }) => {
   const page = await openApp(await town.signUp());
-  await page.waitForLoadState('networkidle');
-  const loaded = await page.evaluate(() =>
-    performance
-      .getEntriesByType('resource')
-      .map(({ name }) => name)
-      .join(),
-  );
-  expect(loaded).toContain('/api/crash-reporting');
-  expect(loaded).not.toContain('crash-reports.service');
+  const loaded = () =>
+    page.evaluate(() =>
+      performance
+        .getEntriesByType('resource')
+        .map(({ name }) => name)
+        .join(),
+    );
+  await expect.poll(loaded).toContain('/api/crash-reporting');
+  await tab(page, 'Profile').click();
+  await expect(button(page, 'Settings')).toBeVisible();
+  expect(await loaded()).not.toContain('crash-reports.service');
 });
 
 test('a crash report holds the user id and no place, tile, token or message', async ({

@@ -17,7 +17,9 @@ export async function createFastify({ env, settings, log }: Context): Promise<Fa
   // Logs name a route's pattern and never its address, which may hold coordinates or tile numbers.
   function refuse(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
     const refusal = toApiError(error);
-    if (refusal.status >= 500)
+    // Shutting down cuts off work, such as map tiles, that nobody waits for any more.
+    const wasAbandoned = !request.server.server.listening && request.socket.destroyed;
+    if (refusal.status >= 500 && !wasAbandoned)
       log.error({ err: error, route: request.routeOptions.url }, 'request failed');
     reply
       .status(refusal.status)
