@@ -52,7 +52,11 @@ export type Notification = z.infer<typeof notificationSchema>;
 export const PUSH_PLATFORMS = ['ios', 'android', 'web'] as const;
 export type PushPlatform = (typeof PUSH_PLATFORMS)[number];
 
-const pushToken = z.string().trim().max(1024).regex(/^\P{Cc}+$/u);
+const pushToken = z
+  .string()
+  .trim()
+  .max(1024)
+  .regex(/^\P{Cc}+$/u);
 
 export const notificationRoutes = {
   notifications: {
