@@ -3,7 +3,7 @@ import { blocksChanged } from '../safety/events';
 import { showConversation } from './conversation-view';
 import { conversationChanged } from './conversations';
 import { findMessage } from './message-view';
-import { messageAdded } from './messages';
+import { messageAdded, wordsErased } from './messages';
 import { messagesRead } from './reading';
 
 /** Passes what was committed on to the sockets of this process. */
@@ -27,5 +27,6 @@ export function relayToSockets(ctx: Context): void {
   ctx.bus.on(blocksChanged, ({ blockerId, blockedId }) => {
     for (const userId of [blockerId, blockedId]) ctx.sockets.send(userId, 'access:changed', {});
   });
+  ctx.bus.on(wordsErased, ({ userId }) => ctx.sockets.send(userId, 'access:changed', {}));
   ctx.bus.on(messagesRead, ({ partnerId, read }) => ctx.sockets.send(partnerId, 'read', read));
 }

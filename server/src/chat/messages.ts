@@ -10,6 +10,9 @@ import { moveToTop } from './seats';
 /** Broadcast. */
 export const messageAdded = signal<{ id: string; userIds: string[] }>('chat.message');
 
+/** Broadcast, to those whose devices still hold a deleted account's words. */
+export const wordsErased = signal<{ userId: string }>('chat.wordsErased');
+
 export type Content = Pick<MessageRow, 'kind'> &
   Partial<Pick<MessageRow, 'id' | 'text' | 'photoKey' | 'lat' | 'lng' | 'refId'>>;
 
@@ -99,5 +102,14 @@ export async function eraseChatsOf(tx: Tx, userId: string): Promise<void> {
     .set({ postTitle: '' })
     .where('ownerId', '=', userId)
     .execute();
+  const partners = await tx.db
+    .selectFrom('chatSeats as own')
+    .innerJoin('chatSeats as other', 'other.conversationId', 'own.conversationId')
+    .select('other.userId')
+    .distinct()
+    .where('own.userId', '=', userId)
+    .where('other.userId', '!=', userId)
+    .execute();
+  for (const partner of partners) await tx.broadcast(wordsErased, partner);
   await tx.db.deleteFrom('chatSeats').where('userId', '=', userId).execute();
 }

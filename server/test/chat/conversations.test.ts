@@ -3,6 +3,7 @@ import { DAY_MS } from '@giveaway/core';
 import { expect, test } from 'vitest';
 import { TOWN_CENTRE, type Client } from '../support';
 import { ask, thread } from '../support/chat';
+import { openSocket } from '../support/socket';
 import { scene } from './scene';
 
 const listed = async (person: Client) => (await person.call('conversations')).items;
@@ -175,4 +176,11 @@ test('a chat outlives its post, and a deleted account’s words vanish', async (
   expect(await listed(ben)).toMatchObject([
     { closed: true, partner: { deleted: true, displayName: '' }, post: { title: '' } },
   ]);
+});
+
+test('an open chat is told to forget the words of a deleted account', async () => {
+  const { town, ada, ben } = await scene();
+  const socket = await openSocket(town, ben);
+  await ada.call('deleteMe');
+  expect(await socket.next('access:changed')).toEqual({});
 });
