@@ -145,3 +145,18 @@ test('a Wanted post published offline goes out with its alert', async ({ town, o
   await expect.poll(() => alertKeywords(ben)).toEqual(['tent']);
   expect(await ben.feedTitles()).toEqual(['Looking for a tent']);
 });
+
+test('a draft gets an alert on turning Wanted, and keeps it off once switched off', async ({
+  town,
+  openApp,
+}) => {
+  const page = await openApp(await town.signUp({ name: 'Ada' }), '/new');
+  await page.getByRole('textbox', { name: 'Title', exact: true }).fill('Garden hose');
+  await page.getByText('Wanted', { exact: true }).filter({ visible: true }).click();
+  const alert = page.getByRole('switch', { name: 'Tell me when it is offered' });
+  await expect(alert).toBeChecked();
+  await alert.click();
+  await expect(alert).not.toBeChecked();
+  await page.reload();
+  await expect(alert).not.toBeChecked();
+});

@@ -1,11 +1,10 @@
 import { ApiError, keywordRefusal, keywordsField } from '@giveaway/core';
-import { suggestKeywords } from '@giveaway/core/words';
 import { useRef, useState, type ReactNode } from 'react';
 import type { Draft, DraftPost } from '../../stores/drafts.store';
 import { useMe } from '../../stores/session.store';
 import { useDraftForm, type DraftForm } from '../Posting/form/useDraftForm';
 import type { WantedAlert } from './AlertChoice';
-import { asChips } from './KeywordChips';
+import { suggestedFor } from './suggested-keywords';
 import { useCreateAlert } from './useCreateAlert';
 
 interface WantedForm extends DraftForm {
@@ -15,8 +14,6 @@ interface WantedForm extends DraftForm {
   setTitle: (title: string) => void;
   replaceSheet: ReactNode;
 }
-
-const suggestedFor = (title: string): string => asChips(suggestKeywords(title));
 
 /** Stops before publishing, while the keywords can still be put right. */
 function withCheckedAlert(post: DraftPost): DraftPost {
@@ -40,7 +37,7 @@ export function useWantedForm(draft: Draft | undefined, start: Partial<DraftPost
   const { create, sheet } = useCreateAlert(onDecided, onDecided);
 
   const draftForm = useDraftForm({
-    draft: draft && { ...draft, post: { ...draft.post, type: 'wanted', alert } },
+    draft: draft && { ...draft, post: { ...draft.post, type: 'wanted' } },
     start: { ...start, type: 'wanted', alert },
     finish: withCheckedAlert,
     // With all alerts taken, the published post opens once one is replaced or that is declined.

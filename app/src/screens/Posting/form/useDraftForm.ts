@@ -8,6 +8,7 @@ import { newId } from '../../../services/device.service';
 import { asideOf, publish, type Published } from '../../../services/outbox';
 import { removeDraft, saveDraft, type Draft, type DraftPost } from '../../../stores/drafts.store';
 import { useMe } from '../../../stores/session.store';
+import { suggestedFor } from '../../Wanted/suggested-keywords';
 import { postFormSchema, postOf, valuesOf, type PostValues } from './values';
 
 export type PostForm = Form<PostValues, unknown>;
@@ -43,7 +44,7 @@ function confirmPublished(post: Published): void {
 export function useDraftForm(options: DraftFormOptions): DraftForm {
   const { draft, start = {}, finish = post => post, onPublished = confirmPublished } = options;
   const navigation = useNavigation<ScreenProps<'CreatePost'>['navigation']>();
-  const accountId = useMe().id;
+  const { id: accountId, radiusKm } = useMe();
   const form = useForm(postFormSchema, valuesOf(draft?.post ?? start));
   const [identity] = useState({
     id: draft?.id ?? newId(),
@@ -89,13 +90,15 @@ export function useDraftForm(options: DraftFormOptions): DraftForm {
   }
 
   async function switchTo(type: PostValues['type']): Promise<void> {
-    const { groupId } = form.values;
+    const { groupId, title } = form.values;
     if ((type === 'wanted') === (form.values.type === 'wanted')) {
       // Setting every field also clears the errors that the last type's rules gave.
       return form.set({ ...form.values, type });
     }
     const blank = isBlank(form.values);
-    if (!blank) await saveDraft(draftOf({ ...form.values, type }));
+    // A Wanted draft without an alert is one whose alert was switched off.
+    const alert = type === 'wanted' ? { keywords: suggestedFor(title), radiusKm } : undefined;
+    if (!blank) await saveDraft(draftOf({ ...form.values, type, alert }));
     const params = { draftId: blank ? undefined : identity.id, groupId: groupId ?? undefined };
     if (type === 'wanted') navigation.replace('CreateWanted', params);
     else navigation.replace('CreatePost', { ...params, type });
