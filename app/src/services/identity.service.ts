@@ -32,9 +32,19 @@ async function askGoogle(
   return { provider: 'google', idToken };
 }
 
-/** Rejects when the person backs out. */
+/** AppAuth has no code for a closed browser: Android says so in words, iOS as general error -3. */
+const BROWSER_CLOSED = /User cancelled flow|org\.openid\.appauth\.general\D+3\b/;
+
+function hasBackedOut({ code, message }: Error & { code?: string }): boolean {
+  return (
+    code === 'ERR_REQUEST_CANCELED' || code === 'access_denied' || BROWSER_CLOSED.test(message)
+  );
+}
+
+/** Gives null when the person backs out. */
 export function askProvider(offer: ProviderOffer, nonce: string): Promise<ProviderProof | null> {
-  return offer.provider === 'apple' ? askApple(nonce) : askGoogle(offer, nonce);
+  const asked = offer.provider === 'apple' ? askApple(nonce) : askGoogle(offer, nonce);
+  return asked.catch((error: Error) => (hasBackedOut(error) ? null : Promise.reject(error)));
 }
 
 /** Only browsers leave the app to sign in. */
