@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { announcePost as announceMatches } from '../alerts/announce';
 import { notify } from '../notifications/notify';
 import type { Context } from '../platform/context';
 import { signal } from '../platform/signal';
@@ -15,6 +16,7 @@ interface Announcement {
   afterSeq: number;
 }
 
+const postArrived = signal<{ postId: string; postSeq: number }>('groups.postArrived');
 const announcePost = signal<Announcement>('groups.announcePost');
 
 async function announceBatch(tx: Tx, { postId, afterSeq }: Announcement): Promise<void> {
@@ -42,7 +44,14 @@ async function announceBatch(tx: Tx, { postId, afterSeq }: Announcement): Promis
 
 export function announceGroupPosts(ctx: Context): void {
   ctx.events.on(postChanged, async ({ before, after }, tx) => {
-    if (!before && after.groupId) await tx.enqueue(announcePost, { postId: after.id, afterSeq: 0 });
+    if (!before && after.groupId) {
+      await tx.enqueue(postArrived, { postId: after.id, postSeq: after.seq });
+    }
+  });
+  // Jobs run in any order and a push cannot be taken back, so matches are announced first.
+  ctx.jobs.handle(postArrived, async ({ postId, postSeq }) => {
+    await announceMatches(ctx, postSeq);
+    await ctx.transact(tx => announceBatch(tx, { postId, afterSeq: 0 }));
   });
   ctx.jobs.handle(announcePost, async announcement => {
     await ctx.transact(tx => announceBatch(tx, announcement));
