@@ -38,7 +38,8 @@ export type Group = z.infer<typeof groupSchema>;
 export const membershipSchema = z.object({
   groupId: z.string(),
   userId: z.string(),
-  user: personSchema,
+  /** Null for a member behind a block or a suspension, whom only admins get listed. */
+  user: personSchema.nullable(),
   status: z.enum(MEMBERSHIP_STATUSES),
   isAdmin: z.boolean(),
   /** Sent with a join request, and dropped once that is answered. */

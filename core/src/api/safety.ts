@@ -6,7 +6,7 @@ import type { RouteTable } from './route';
 export const REPORT_REASONS = ['spam', 'prohibited', 'harassment', 'unsafe', 'other'] as const;
 export type ReportReason = (typeof REPORT_REASONS)[number];
 
-export const REPORT_TARGETS = ['post', 'user', 'message'] as const;
+export const REPORT_TARGETS = ['post', 'user', 'message', 'group'] as const;
 export type ReportTarget = (typeof REPORT_TARGETS)[number];
 
 export const REPORT_STATUSES = ['open', 'actioned', 'dismissed'] as const;
@@ -67,7 +67,7 @@ export const safetyRoutes = {
     method: 'POST',
     path: '/reports',
     access: 'neighbour',
-    summary: 'Report a post, person or message to the moderators',
+    summary: 'Report a post, person, message or group to the moderators',
     body: newReportSchema,
     response: reportSchema,
   },

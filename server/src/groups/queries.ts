@@ -113,9 +113,16 @@ export async function listMembers(
   { status = 'member', cursor }: Received<'groupMembers', 'query'>,
 ): Promise<Page<Membership>> {
   await (status === 'pending' ? requireAdmin : requireMember)(scope, groupId, viewerId);
-  const rows = await selectSeats(scope, viewerId, groupId)
+  // Blocking the admins must not put a member beyond removal.
+  const listsAll = status === 'member' && (await seatOf(scope, groupId, viewerId))?.isAdmin;
+  const visible = personVisibleTo(sql.ref('memberships.userId'), viewerId);
+  const rows = await scope.db
+    .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'memberships.userId')
     .select([...PERSON_COLUMNS, 'seq', 'isAdmin', 'message', 'memberships.createdAt'])
+    .select(visible.as('visible'))
+    .where('memberships.groupId', '=', groupId)
+    .$if(!listsAll, seats => seats.where(visible))
     .where('memberships.status', '=', status)
     .where('seq', '>', Number(cursor ?? 0))
     .orderBy('seq')
@@ -124,7 +131,7 @@ export async function listMembers(
   return toPage(rows, row => ({
     groupId,
     userId: row.id,
-    user: toPerson(row),
+    user: row.visible ? toPerson(row) : null,
     status,
     isAdmin: row.isAdmin === 1,
     message: row.message,

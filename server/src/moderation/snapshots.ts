@@ -104,11 +104,29 @@ async function ofMessage(tx: Tx, reporterId: string, messageId: string): Promise
   };
 }
 
+/** Its longest-standing admin answers for a group. The reporter never learns who that is. */
+async function ofGroup(tx: Tx, _reporterId: string, groupId: string): Promise<Evidence> {
+  const { userId, name, description } = found(
+    await tx.db
+      .selectFrom('groups')
+      .innerJoin('memberships', 'memberships.groupId', 'groups.id')
+      .select(['memberships.userId', 'groups.name', 'groups.description'])
+      .where('groups.id', '=', groupId)
+      .where('memberships.isAdmin', '=', 1)
+      .orderBy('memberships.seq')
+      .limit(1)
+      .executeTakeFirst(),
+  );
+  return { subjectId: userId, snapshot: { title: name, text: description, photoKeys: [] } };
+}
+
 /** Each answers 404 for a target that the reporter may not see. */
-export const takeEvidence = { post: ofPost, user: ofUser, message: ofMessage } satisfies Record<
-  ReportTarget,
-  unknown
->;
+export const takeEvidence = {
+  post: ofPost,
+  user: ofUser,
+  message: ofMessage,
+  group: ofGroup,
+} satisfies Record<ReportTarget, unknown>;
 
 /** Erases the snapshots of the reports that meet a condition, and lets go of their photos. */
 export async function eraseSnapshots(tx: Tx, condition: Expression<SqlBool>): Promise<void> {

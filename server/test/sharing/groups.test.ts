@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
+import { notificationCreated } from '../../src/notifications/notify';
 import { openSocket } from '../support/socket';
+import { block, exportOf, moderatorOf, queueOf, report } from '../trust/support';
 import { groupOf, on, seat, statusOf, threeNeighbours } from './setting';
 
 test('outsiders find a group by name and see only its outside', async () => {
@@ -120,4 +122,59 @@ test('a create can be repeated by its creator only, even at the limit of 50 grou
   expect(await ben.outcome('createGroup', { body: { ...body, id: group.id } })).toBe(
     '409 id_taken',
   );
+});
+
+test('outsiders and members report a group, and only moderators learn who runs it', async () => {
+  const { town, ann, ben, cem } = await threeNeighbours();
+  const group = await groupOf(ann, ben);
+  await block(ann, cem);
+  expect(JSON.stringify(await report(cem, 'group', group.id))).not.toContain(ann.id);
+  const exported = Object.values(await exportOf(cem)).join();
+  expect(exported).toContain(group.id);
+  expect(exported).not.toContain(ann.id);
+  await report(ben, 'group', group.id);
+
+  const about = (targetId: string) =>
+    ({ body: { targetType: 'group', targetId, reason: 'spam' } }) as const;
+  expect(await ann.outcome('createReport', about(group.id))).toContain('about_yourself');
+  expect(await cem.outcome('createReport', about(ben.id))).toBe('404 not_found');
+
+  const moderator = await moderatorOf(town);
+  const queue = await queueOf(moderator);
+  const filed = { subject: { id: ann.id }, snapshot: { title: group.name } };
+  expect(queue).toMatchObject([filed, filed]);
+  await moderator.call('suspendReported', { ...on(queue[0]), body: {} });
+  expect(await ann.outcome('myGroups')).toContain('suspended');
+  expect(await queueOf(moderator)).toEqual([]);
+});
+
+test('a member who blocks the admin stays removable, without a profile', async () => {
+  const { ann, ben, cem } = await threeNeighbours();
+  const group = await groupOf(ann, ben, cem);
+  await block(ben, ann);
+  await block(ben, cem);
+  const names = async (viewer: typeof ann) =>
+    (await viewer.call('groupMembers', on(group))).items.map(
+      ({ user }) => user && user.displayName,
+    );
+  expect(await names(ann)).toEqual(['Ann', null, 'Cem']);
+  expect(await names(cem)).toEqual(['Ann', 'Cem']);
+  await ann.call('removeMember', seat(group, ben));
+  expect(await names(ann)).toEqual(['Ann', 'Cem']);
+});
+
+test('a member whose alert matches a group post is rung once, by the alert', async () => {
+  const { town, ann, ben, cem } = await threeNeighbours();
+  const group = await groupOf(ann, ben, cem);
+  await ben.call('createAlert', { body: { keywords: 'chair', radiusKm: 5 } });
+  await town.settle();
+  const rung: string[] = [];
+  town.ctx.bus.on(notificationCreated, ({ id }) => void rung.push(id));
+  await ann.post({ groupId: group.id });
+  await town.settle();
+
+  const inboxes = await Promise.all([ben, cem].map(member => member.call('notifications')));
+  const told = inboxes.flatMap(({ items }) => items.filter(({ kind }) => kind !== 'groupApproved'));
+  expect(told.map(({ kind }) => kind)).toEqual(['alert', 'groupPost']);
+  await expect.poll(() => rung).toEqual(told.map(({ id }) => id));
 });

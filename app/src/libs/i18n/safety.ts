@@ -2,7 +2,12 @@ import { defineTexts } from './define';
 
 export const safety = defineTexts(
   {
-    report: { post: 'Report post', user: 'Report person', message: 'Report message' },
+    report: {
+      post: 'Report post',
+      user: 'Report person',
+      message: 'Report message',
+      group: 'Report group',
+    },
     reason: 'What is wrong?',
     reasons: {
       spam: 'Spam',
@@ -32,7 +37,12 @@ export const safety = defineTexts(
     tips: 'Safety tips',
   },
   {
-    report: { post: 'Beitrag melden', user: 'Person melden', message: 'Nachricht melden' },
+    report: {
+      post: 'Beitrag melden',
+      user: 'Person melden',
+      message: 'Nachricht melden',
+      group: 'Gruppe melden',
+    },
     reason: 'Was stimmt nicht?',
     reasons: {
       spam: 'Spam',

@@ -7,6 +7,7 @@ import { GroupPosts } from './GroupPosts';
 import { HiddenPosts } from './HiddenPosts';
 import { JoinRequests } from './JoinRequests';
 import { Members } from './Members';
+import { ReportGroupButton } from './ReportGroupButton';
 
 const panels = { posts: GroupPosts, members: Members, requests: JoinRequests, hidden: HiddenPosts };
 type Tab = keyof typeof panels;
@@ -22,7 +23,7 @@ export function InsideGroup({ group }: { group: Group }): ReactElement {
   const Panel = panels[tab];
 
   return (
-    <Screen title={group.name}>
+    <Screen title={group.name} actions={!isAdmin && <ReportGroupButton groupId={group.id} />}>
       <Tabs
         value={tab}
         onChange={choose}

@@ -4,6 +4,7 @@ import { Button, EmptyState, InlineError, PagedList, Row, Text } from '../../com
 import { useT } from '../../libs/i18n';
 import { useApiList, useApiMutation } from '../../services/api';
 import { MemberRow } from './MemberRow';
+import { memberName } from './memberName';
 
 function JoinRequest({ seat }: { seat: Membership }): ReactElement {
   const t = useT();
@@ -23,7 +24,7 @@ function JoinRequest({ seat }: { seat: Membership }): ReactElement {
             style={{ flex: 1 }}
             variant={answer === 'approve' ? 'primary' : 'outline'}
             label={t(`groups.${answer}`)}
-            accessibilityLabel={t(`groups.${answer}Name`, { name: seat.user.displayName })}
+            accessibilityLabel={t(`groups.${answer}Name`, { name: memberName(seat) })}
             busy={answers[answer].isPending}
             onPress={() =>
               answers[answer].mutate({ params: { id: seat.groupId, userId: seat.userId } })

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { Avatar, RowCard } from '../../components';
 import { useT } from '../../libs/i18n';
+import { memberName } from './memberName';
 
 interface MemberRowProps {
   seat: Membership;
@@ -10,15 +11,17 @@ interface MemberRowProps {
   children?: ReactNode;
 }
 
-export function MemberRow({ seat: { user, isAdmin }, ...rest }: MemberRowProps): ReactElement {
+export function MemberRow({ seat, ...rest }: MemberRowProps): ReactElement {
   const t = useT();
   const navigation = useNavigation();
+  const { user, isAdmin } = seat;
+  const name = memberName(seat);
   return (
     <RowCard
-      leading={<Avatar name={user.displayName} photoKey={user.avatarKey} />}
-      title={user.displayName}
+      leading={<Avatar name={name} photoKey={user?.avatarKey ?? null} />}
+      title={name}
       status={isAdmin ? t('groups.admin') : undefined}
-      onPress={() => navigation.navigate('PublicProfile', { userId: user.id })}
+      onPress={user ? () => navigation.navigate('PublicProfile', { userId: user.id }) : undefined}
       {...rest}
     />
   );

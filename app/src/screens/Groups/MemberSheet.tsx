@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { confirm, InlineError, MenuRow, Sheet } from '../../components';
 import { useT } from '../../libs/i18n';
 import { useApiMutation } from '../../services/api';
+import { memberName } from './memberName';
 
 interface MemberSheetProps {
   seat: Membership;
@@ -11,7 +12,7 @@ interface MemberSheetProps {
 
 export function MemberSheet({ seat, onClose }: MemberSheetProps): ReactElement {
   const t = useT();
-  const name = seat.user.displayName;
+  const name = memberName(seat);
   const params = { id: seat.groupId, userId: seat.userId };
   const promote = useApiMutation('nameAdmin', { onSuccess: onClose });
   const remove = useApiMutation('removeMember', { onSuccess: onClose });
@@ -28,7 +29,7 @@ export function MemberSheet({ seat, onClose }: MemberSheetProps): ReactElement {
 
   return (
     <Sheet visible title={name} onClose={onClose}>
-      {!seat.isAdmin && (
+      {seat.user && !seat.isAdmin && (
         <MenuRow
           icon="shield-account-outline"
           label={t('groups.makeAdmin')}

@@ -6,6 +6,7 @@ import { useApiList, useApiMutation } from '../../services/api';
 import { useMe } from '../../stores/session.store';
 import { MemberRow } from './MemberRow';
 import { MemberSheet } from './MemberSheet';
+import { memberName } from './memberName';
 
 function LeaveButton({ group: { id, name } }: { group: Group }): ReactElement {
   const t = useT();
@@ -46,7 +47,7 @@ export function Members({ group }: { group: Group }): ReactElement {
     const manage = isAdmin && seat.userId !== me.id && (
       <IconButton
         icon="dots-horizontal"
-        label={t('groups.manage', { name: seat.user.displayName })}
+        label={t('groups.manage', { name: memberName(seat) })}
         onPress={() => setManaged(seat)}
       />
     );

@@ -7,6 +7,7 @@ import { useT } from '../../libs/i18n';
 import { useApiMutation } from '../../services/api';
 import { useMe } from '../../stores/session.store';
 import { GroupSummary } from './GroupSummary';
+import { ReportGroupButton } from './ReportGroupButton';
 
 export function OutsideGroup({ group }: { group: Group }): ReactElement {
   const t = useT();
@@ -36,6 +37,7 @@ export function OutsideGroup({ group }: { group: Group }): ReactElement {
   return (
     <Screen
       title={t('groups.group')}
+      actions={<ReportGroupButton groupId={id} />}
       scroll
       footer={
         <>
