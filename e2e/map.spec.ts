@@ -76,7 +76,12 @@ test('a suggested place is corrected and approved, and then everyone finds it', 
 
   const [suggestion] = (await moderator.call('suggestedPlaces')).items;
   expect(suggestion).toMatchObject({ kind: 'repaircafe', ...here });
-  const desk = await openApp(moderator, `/places/${suggestion.id}`);
+  const desk = await openApp(moderator);
+  await desk.getByRole('tab', { name: 'Moderation' }).click();
+  await desk.getByRole('tab', { name: 'Places' }).click();
+  await expect(button(desk, 'Approve Fix It')).toBeVisible();
+  await expectAccessible(desk);
+  await desk.goto(`/places/${suggestion.id}`);
   await button(desk, 'Edit place').click();
   await desk.getByLabel('Opening hours (optional)').fill('Sat 10–14');
   await button(desk, 'Save').click();

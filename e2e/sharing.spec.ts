@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { block, moderatorOf } from '../server/test/trust/support';
 import { expect, expectAccessible, test } from './support';
 
 const button = (page: Page, name: string) =>
@@ -7,7 +8,22 @@ const text = (page: Page, words: string | RegExp) =>
   page.getByText(words).filter({ visible: true }).first();
 const day = (ahead: number) => new Date(Date.now() + ahead * 86_400_000).toISOString().slice(0, 10);
 
-test('check 6: an accepted swap reserves both posts', async ({ town, openApp }) => {
+async function handOver(page: Page) {
+  await button(page, 'Mark handed over').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Mark handed over' }).click();
+}
+
+async function rate(page: Page, stars: number) {
+  await page.getByRole('radio', { name: `${stars} stars` }).click();
+  await button(page, 'Send rating').click();
+  await expect(text(page, 'Thank you for your rating')).toBeVisible();
+}
+
+test('check 6: an accepted swap reserves both posts, is handed over and rated', async ({
+  town,
+  openApp,
+}) => {
+  test.slow();
   const [ann, ben] = [await town.signUp({ name: 'Ann' }), await town.signUp({ name: 'Ben' })];
   const wanted = await ann.post({ type: 'swap', wantsInExchange: 'A lamp' });
   const offered = await ben.post({ title: 'Desk lamp' });
@@ -21,6 +37,8 @@ test('check 6: an accepted swap reserves both posts', async ({ town, openApp }) 
   await expect(bens).toHaveURL(/chats/);
 
   const anns = await openApp(ann, bens.url());
+  await expect(button(anns, 'Accept')).toBeVisible();
+  await expectAccessible(anns);
   await button(anns, 'Accept').click();
   await expect(text(bens, /^Accepted$/)).toBeVisible();
   for (const { id } of [wanted, offered]) {
@@ -28,9 +46,20 @@ test('check 6: an accepted swap reserves both posts', async ({ town, openApp }) 
     await anns.goto(`/posts/${id}`);
     await expect(text(anns, /Reserved for/i)).toBeVisible();
   }
+
+  await anns.goto(bens.url());
+  await handOver(anns);
+  await rate(anns, 5);
+  await bens.goto(`/posts/${offered.id}`);
+  await handOver(bens);
+  await rate(bens, 4);
+  expect(await ann.call('getMe')).toMatchObject({ ratingAvg: 4, ratingCount: 1 });
+  expect(await ben.call('getMe')).toMatchObject({ ratingAvg: 5, ratingCount: 1 });
+  expect((await ann.call('getPost', { params: wanted })).status).toBe('done');
+  expect((await ben.call('getPost', { params: offered })).status).toBe('done');
 });
 
-test('check 12: too long a loan is refused; a shorter one runs to its return', async ({
+test('check 12: too long a loan is refused; a shorter one is returned and rated', async ({
   town,
   openApp,
 }) => {
@@ -46,10 +75,20 @@ test('check 12: too long a loan is refused; a shorter one runs to its return', a
   await button(bens, 'Send request').click();
   await expect(bens).toHaveURL(/chats/);
 
-  const anns = await openApp(ann, `/posts/${id}`);
+  const anns = await openApp(ann, bens.url());
+  await expect(button(anns, 'Accept')).toBeVisible();
+  await expectAccessible(anns);
+  await anns.goto(`/posts/${id}`);
   for (const step of ['Accept', 'Start loan', 'Mark returned']) await button(anns, step).click();
   await expect(text(bens, /^Returned$/)).toBeVisible();
   expect((await ben.call('getPost', { params: { id } })).status).toBe('active');
+
+  await button(anns, 'Rate Ben').click();
+  await rate(anns, 5);
+  await button(bens, 'Rate Ann').click();
+  await rate(bens, 4);
+  expect(await ann.call('getMe')).toMatchObject({ ratingAvg: 4, ratingCount: 1 });
+  expect(await ben.call('getMe')).toMatchObject({ ratingAvg: 5, ratingCount: 1 });
 });
 
 test('check 9: a group post shows only once the admin has approved', async ({ town, openApp }) => {
@@ -100,4 +139,60 @@ test('a repair request is answered and marked repaired', async ({ town, openApp 
   await anns.getByRole('dialog').getByText('Ben').click();
   await anns.getByRole('dialog').getByRole('button', { name: 'Mark repaired' }).click();
   await expect.poll(() => ben.outcome('rate', { params: { id }, body: { stars: 5 } })).toBe('200');
+});
+
+test('the group screens are accessible, and an admin removes a member who blocks them', async ({
+  town,
+  openApp,
+}) => {
+  test.slow();
+  const [ann, ben] = [await town.signUp({ name: 'Ann' }), await town.signUp({ name: 'Ben' })];
+  const { id } = await ann.call('createGroup', { body: { name: 'Elm Street', kind: 'club' } });
+  await ben.call('joinGroup', { params: { id }, body: {} });
+  await ann.call('approveMember', { params: { id, userId: ben.id } });
+  await ann.post({ groupId: id });
+  await block(ben, ann);
+
+  const page = await openApp(ann, '/groups/new');
+  await expect(button(page, 'Create group')).toBeVisible();
+  await expectAccessible(page);
+  await page.goto('/groups');
+  await expect(text(page, 'Elm Street')).toBeVisible();
+  await expectAccessible(page);
+  await text(page, 'Elm Street').click();
+  await expect(text(page, 'Wooden chair')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('tab', { name: 'Members' }).click();
+  await expect(text(page, 'Hidden member')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Manage Hidden member').click();
+  await text(page, 'Remove from group').click();
+  await button(page, 'Remove from group').click();
+  await expect(page.getByText('Hidden member')).toHaveCount(0);
+  expect((await ben.call('myGroups')).items).toEqual([]);
+});
+
+test('an outsider finds and reports a group, and a moderator sees who runs it', async ({
+  town,
+  openApp,
+}) => {
+  test.slow();
+  const ann = await town.signUp({ name: 'Ann' });
+  await ann.call('createGroup', { body: { name: 'Cheap pills', kind: 'club' } });
+  const page = await openApp(await town.signUp(), '/groups');
+  await page.getByRole('searchbox', { name: 'Find a group by name' }).fill('pills');
+  await expect(text(page, 'Cheap pills')).toBeVisible();
+  await expectAccessible(page);
+  await text(page, 'Cheap pills').click();
+  await expect(button(page, 'Report group')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Report group').click();
+  await page.getByRole('radio', { name: 'Spam' }).click();
+  await button(page, 'Send report').click();
+  await expect(text(page, 'Your report was sent')).toBeVisible();
+
+  const desk = await openApp(await moderatorOf(town));
+  await desk.getByRole('tab', { name: 'Moderation' }).click();
+  await expect(text(desk, 'Group run by Ann')).toBeVisible();
+  await expect(text(desk, 'Cheap pills')).toBeVisible();
 });
