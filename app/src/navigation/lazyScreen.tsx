@@ -1,4 +1,4 @@
-import { Component, lazy, Suspense, type ComponentType, type ReactNode } from 'react';
+import { Component, lazy, Suspense, useState, type ComponentType, type ReactNode } from 'react';
 import { EmptyState, Loading, Screen } from '../components';
 import { t } from '../libs/i18n';
 import { recoverFromCrash } from '../services/device.service';
@@ -33,9 +33,22 @@ class ScreenBoundary extends Component<{ children: ReactNode }, { failed: boolea
   }
 }
 
+type Load = () => Promise<{ default: ComponentType<object> }>;
+const preloaded = new Map<ScreenRoute['load'], ComponentType<object>>();
+
+/** Spares a screen its spinner, which React keeps up for 300 ms even when the code has arrived. */
+export function preloadScreen(load: ScreenRoute['load']): void {
+  // A failure shows when the screen is opened.
+  (load as Load)().then(
+    screen => preloaded.set(load, screen.default),
+    () => undefined,
+  );
+}
+
 export function lazyScreen(load: ScreenRoute['load']): ComponentType<object> {
-  const Loaded = lazy(load as () => Promise<{ default: ComponentType<object> }>);
+  const Lazy = lazy(load as Load);
   return function LazyScreen(props) {
+    const [Loaded] = useState<ComponentType<object>>(() => preloaded.get(load) ?? Lazy);
     return (
       <ScreenBoundary>
         <Suspense fallback={<Loading />}>

@@ -106,7 +106,7 @@ export const wanted = defineTexts(
       tellMe: 'Sag mir, wenn es angeboten wird',
       keywordsHint: 'Ein Angebot muss alle enthalten. Mehrzahl und andere Namen zählen auch.',
       keywordsFromTitle: 'Die Suchwörter kommen aus deinem Titel.',
-      addKeyword: 'Weiteres Wort',
+      addKeyword: 'Wort hinzufügen',
       removeKeyword: '{{word}} entfernen',
       within: 'Im Umkreis von {{km}} km',
       photos: 'Foto (optional)',

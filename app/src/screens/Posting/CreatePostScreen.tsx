@@ -2,6 +2,7 @@ import { POST_TYPES } from '@giveaway/core';
 import { useEffect, type ReactElement } from 'react';
 import { Button } from '../../components';
 import { useT } from '../../libs/i18n';
+import { preloadScreen } from '../../navigation/lazyScreen';
 import type { ScreenProps } from '../../navigation/types';
 import type { Draft } from '../../stores/drafts.store';
 import { postDetailRoutes } from '../PostDetail/routes';
@@ -28,7 +29,7 @@ function CreatePost({ route, navigation, draft }: Props & { draft?: Draft }): Re
   const untouched = !draft && values.title === '' && values.photoKeys.length === 0;
 
   // Loaded while the title is typed, the post opens at once after Publish.
-  useEffect(() => void postDetailRoutes.PostDetail?.load().catch(() => undefined), []);
+  useEffect(() => preloadScreen(postDetailRoutes.PostDetail!.load), []);
 
   return (
     <FormScreen
