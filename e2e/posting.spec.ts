@@ -26,7 +26,7 @@ test('acceptance 2: a give post with a photo and a title is in the feed and on t
   await expect(page.getByRole('heading', { name: 'Oak chair' })).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Back').click();
-  await expect(button(page, /Oak chair/)).toBeVisible();
+  await expect(button(page, /^Oak chair/)).toBeVisible();
   await page.goto('/map');
   await expect(button(page, 'Oak chair, Give')).toBeVisible();
   expect((await giver.call('feed')).items).toMatchObject([
@@ -45,7 +45,7 @@ test('acceptance 3: another person sees only an approximate place', async ({ tow
     await route.fulfill({ response });
   });
   await page.goto('/');
-  await button(page, /Oak chair/).click();
+  await button(page, /^Oak chair/).click();
   await expect(page.getByRole('heading', { name: 'Approximate area' })).toBeVisible();
   await expect(button(page, /Ada/).first()).toBeVisible();
   await expectAccessible(page);
