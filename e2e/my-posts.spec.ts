@@ -64,7 +64,7 @@ test('a post warns before it expires, and is renewed from My posts', async ({ to
   await expectAccessible(page);
 
   await page.getByRole('tab', { name: 'Expired' }).click();
-  await expect(button(page, /Old lamp/)).toBeVisible();
+  await expect(button(page, /^Old lamp/)).toBeVisible();
   await button(page, 'Renew').click();
   await expect(shown(page, 'Nothing has expired')).toBeVisible();
   expect(await giver.feedTitles()).toEqual(['Oak chair', 'Old lamp']);

@@ -79,7 +79,7 @@ test('the app is killed with 25 drafts queued: each goes out once, the last five
   await expect(shown(page, '5 posts wait for a free slot')).toBeVisible({ timeout: 60_000 });
   expect(await myTitles(giver)).toEqual(titles.slice(0, 20));
 
-  await button(page, /Thing 20/).click();
+  await button(page, /^Thing 20/).click();
   await button(page, 'Delete post').click();
   await button(page, 'Delete').click();
   await expect(shown(page, '4 posts wait for a free slot')).toBeVisible();
@@ -144,11 +144,11 @@ test('a cold start without the server shows feed, post and my posts with their p
   page = await restart(page);
   await expect(shown(page, 'Offline – showing what was saved')).toBeVisible();
   await expect.poll(photosShown).toBe(2);
-  await button(page, /Desk lamp/).click();
+  await button(page, /^Desk lamp/).click();
   await expect(page.getByRole('heading', { name: 'Desk lamp' })).toBeVisible();
   await expect.poll(photosShown).toBe(1);
   await page.goto('/my-posts');
-  await expect(button(page, /Oak chair/)).toBeVisible();
+  await expect(button(page, /^Oak chair/)).toBeVisible();
   await expect.poll(photosShown).toBe(1);
   await town.start();
 });
