@@ -12,12 +12,10 @@ Linking.addEventListener('url', ({ url }) => {
 
 export const linkSource: Omit<LinkingOptions<object>, 'config'> = {
   prefixes: ['giveaway://', 'giveaway-staging://', 'https://*'],
-  getInitialURL() {
-    const url = waiting;
-    waiting = Promise.resolve(null);
-    return url;
-  },
+  getInitialURL: () => waiting,
   subscribe(listener) {
+    // Only now is the link spent: React may throw away the render that first asked for it.
+    waiting = Promise.resolve(null);
     open = listener;
     return () => (open = undefined);
   },
