@@ -10,11 +10,11 @@ import { Town } from './town';
 export * from './client';
 
 /** The settings for an empty database on the engine that this run tests. */
-export async function emptyDatabase() {
+export async function emptyDatabase(template = 'migrated') {
   const cluster = inject('postgresUrl');
   if (!cluster) return {};
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  await runSql(`${cluster}postgres`, `create database ${name} template migrated`);
+  await runSql(`${cluster}postgres`, `create database ${name} template ${template}`);
   onTestFinished(() => runSql(`${cluster}postgres`, `drop database ${name} with (force)`));
   return { DATABASE_URL: cluster + name };
 }
