@@ -105,6 +105,17 @@ test('iOS gives a reason for each permission in each language', () => {
   }
 });
 
+test('Info.plist names the scene delegate and the background task as their libraries do', () => {
+  const plist = read(appDir, 'ios/Giveaway/Info.plist');
+  for (const [file, pattern] of [
+    ['expo/ios/AppDelegates/ExpoAppSceneDelegate.swift', /@objc\((\w+)\)/],
+    ['expo-background-task/ios/BackgroundTaskConstants.swift', /WorkerIdentifier = "(.+)"/],
+  ]) {
+    const [, name] = pattern.exec(read(appDir, '../node_modules', file));
+    assert.ok(plist.includes(`<string>${name}</string>`), name);
+  }
+});
+
 test('no library’s manifest adds a permission that ours neither lists nor removes', () => {
   const permissionsIn = file => found(read(file), /<uses-permission\s[^>]*?name="([^"]+)"/g);
   const decided = permissionsIn(join(appDir, 'android/app/src/main/AndroidManifest.xml'));
