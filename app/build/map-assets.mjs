@@ -1,5 +1,5 @@
 // Writes what the phone app bundles for its map into generated/. Metro runs this as it starts.
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -17,10 +17,16 @@ function writeTiles() {
   if (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== wanted) {
     console.log('Drawing the map tiles that the app bundles…');
     const script = appPath('../server/build/phone-tiles.ts');
-    execFileSync(process.execPath, ['--import', 'tsx', script, tiles], { stdio: 'inherit' });
+    const options = { cwd: appPath(), stdio: 'inherit' };
+    const { status } = spawnSync(process.execPath, ['--import', 'tsx', script, tiles], options);
+    if (status !== 0) process.exit(1);
     writeFileSync(stamp, wanted);
   }
-  return createHash('sha256').update(readFileSync(tiles)).digest('hex').slice(0, 16);
+  const json = readFileSync(tiles, 'utf8');
+  return {
+    tilesVersion: createHash('sha256').update(json).digest('hex').slice(0, 16),
+    tilesZoom: Math.max(...Object.keys(JSON.parse(json)).map(path => Number(path.split('/')[1]))),
+  };
 }
 
 async function bundlePage() {
@@ -51,5 +57,5 @@ async function bundlePage() {
 }
 
 mkdirSync(appPath('generated'), { recursive: true });
-const page = { html: await bundlePage(), tilesVersion: writeTiles() };
+const page = { html: await bundlePage(), ...writeTiles() };
 writeFileSync(appPath('generated/map-page.json'), JSON.stringify(page));

@@ -5,6 +5,8 @@ import Config from 'react-native-config';
 import Maps from 'react-native-maps';
 import { WebView } from 'react-native-webview';
 import { AreaMap, MapView } from '../../src/components/map';
+import { WebViewMap } from '../../src/components/map/WebViewMap';
+import { setOnline } from '../../src/services/api/connection';
 import { installBundledTiles, tileFolder } from '../../src/services/map-tiles.service';
 import { layOutMap } from './layOutMap';
 
@@ -31,11 +33,34 @@ test("our tiles replace the vendor's map, and are credited", async () => {
     urlTemplate: TILES,
     shouldReplaceMapContent: true,
     tileCachePath: tileFolder('light'),
+    tileSize: 512,
+    offlineMode: false,
   });
   expect(screen.UNSAFE_getByType(Maps).props.mapType).toBe(
     Platform.select({ android: 'none', ios: 'standard' }),
   );
   expect(screen.getByText(/OpenStreetMap.*Natural Earth.*GeoNames/)).toBeVisible();
+});
+
+test('without a connection the map makes do with the tiles it has', async () => {
+  render(<MapView camera={camera} label="Map" />);
+  await layOutMap('Map');
+  act(() => setOnline(false));
+  expect(screen.UNSAFE_getByType('UrlTile').props.offlineMode).toBe(true);
+  act(() => setOnline(true));
+});
+
+test('a web view whose process has ended is replaced, and shown the map again', () => {
+  render(<WebViewMap camera={camera} label="Map" markers={[]} interactive onEvent={jest.fn()} />);
+  const loaded = { nativeEvent: { data: '{"type":"loaded"}' } };
+  const page = () => screen.UNSAFE_getByType(WebView);
+  const dead = page().instance;
+  fireEvent(page(), 'message', loaded);
+  fireEvent(page(), 'renderProcessGone');
+  fireEvent(page(), 'message', loaded);
+  expect(page().instance === dead).toBe(false);
+  expect(page().instance.injectJavaScript.mock.calls).toEqual(dead.injectJavaScript.mock.calls);
+  expect(dead.injectJavaScript).toHaveBeenCalledTimes(2);
 });
 
 test('a move across ±180° is reported as bounds, and the zoom buttons go on from there', async () => {
@@ -95,7 +120,11 @@ test('without a Google key, only Android draws the map in a web view', async () 
     for (const [script] of page.instance.injectJavaScript.mock.calls)
       new Function('giveawayMap', script)(giveawayMap);
     expect(giveawayMap.look).toHaveBeenCalledWith(camera);
-    expect(giveawayMap.show.mock.lastCall[0]).toMatchObject({ markers: [marker], tileUrl: TILES });
+    expect(giveawayMap.show.mock.lastCall[0]).toMatchObject({
+      markers: [marker],
+      tileUrl: TILES,
+      bundled: { tileUrl: `file://${tileFolder('light')}/{z}/{x}/{y}`, maxZoom: 4 },
+    });
     expect(screen.UNSAFE_queryByType(Maps)).toBeNull();
     send({ type: 'markerPressed', id: 'a' });
   }

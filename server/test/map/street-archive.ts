@@ -29,7 +29,10 @@ function layer(name, type, [start, ...steps], properties) {
 }
 
 /** A PMTiles file of one tile: land, with a named main road across its northern half. */
-export function streetArchive({ z, x, y }, { tileType = 1, layers = ['earth', 'roads'] } = {}) {
+export function streetArchive(
+  { z, x, y },
+  { tileType = 1, layers = ['earth', 'roads'], bounds = [] } = {},
+) {
   const square = [
     [0, 0],
     [EXTENT, 0],
@@ -57,5 +60,6 @@ export function streetArchive({ z, x, y }, { tileType = 1, layers = ['earth', 'r
   });
   const uncompressed = 1;
   header.set([uncompressed, uncompressed, tileType, z, z], 97);
+  bounds.forEach((degrees, index) => header.writeInt32LE(degrees * 1e7, 102 + index * 4));
   return Buffer.concat([header, directory, metadata, tile]);
 }

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { mercatorX, mercatorY } from '@giveaway/core';
 import sharp from 'sharp';
 import { expect, onTestFinished, test } from 'vitest';
+import { drawTiles, planTiles } from '../../build/bundled-tiles';
 import { palettes } from '../../src/map/render/palette';
 import { openTown } from '../support';
 import { streetArchive } from './street-archive';
@@ -120,4 +121,37 @@ test('start-up stops at a MAP_FILE that does not exist', async () => {
   await expect(openTown({ MAP_FILE: 'nowhere.pmtiles' })).rejects.toThrow(
     'MAP_FILE: nowhere.pmtiles does not exist',
   );
+});
+
+const TOWN = locate(ATLANTIC, 14).tile;
+const townFile = () => fileOf(streetArchive(TOWN, { bounds: [-40, 29.999, -39.999, 30] }));
+
+test('BUNDLE_MAP_ZOOM adds the town to a phone build, drawn as the server draws it', async () => {
+  const MAP_FILE = await townFile();
+  const world = (await planTiles({ MAP_FILE, BUNDLE_MAP_ZOOM: '' })).positions;
+  const plan = await planTiles({ MAP_FILE, BUNDLE_MAP_ZOOM: '15' });
+  expect(world).toHaveLength(341);
+  expect(plan.positions.slice(0, world.length)).toEqual(world);
+  for (let z = 5; z <= 15; z++) expect(plan.positions).toContainEqual(locate(ATLANTIC, z).tile);
+
+  const { tile } = locate(ATLANTIC, 15);
+  const drawn = await drawTiles({ ...plan, positions: [tile] });
+  const { stranger } = await openTown({ MAP_FILE });
+  for (const theme of ['light', 'dark']) {
+    const served = await stranger.send('mapTile', { params: { theme, ...tile } });
+    expect(drawn[`${theme}/15/${tile.x}/${tile.y}`]).toBe(
+      Buffer.from(await served.arrayBuffer()).toString('base64'),
+    );
+  }
+});
+
+test('a BUNDLE_MAP_ZOOM that cannot be built names the cause', async () => {
+  const MAP_FILE = await fileOf(streetArchive(TOWN, { bounds: [13.1, 52.3, 13.8, 52.7] }));
+  for (const [env, message] of [
+    [{ MAP_FILE, BUNDLE_MAP_ZOOM: '18' }, 'BUNDLE_MAP_ZOOM: can be 13 at most for this MAP_FILE'],
+    [{ MAP_FILE, BUNDLE_MAP_ZOOM: 'high' }, 'BUNDLE_MAP_ZOOM: must be a whole number from 5 to 18'],
+    [{ BUNDLE_MAP_ZOOM: '13' }, 'MAP_FILE: is needed with BUNDLE_MAP_ZOOM'],
+  ]) {
+    await expect(planTiles(env)).rejects.toThrow(message);
+  }
 });

@@ -1,8 +1,9 @@
-import { boundsAt, DAY_MS, MAP_MAX_ZOOM, type Point } from '@giveaway/core';
+import { boundsAt, DAY_MS, HOUR_MS, MAP_MAX_ZOOM, type Point } from '@giveaway/core';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import Maps, { Circle, Marker, UrlTile, type LatLng, type Region } from 'react-native-maps';
 import { size, useColors, useScheme } from '../../libs/theme';
+import { useOnline } from '../../services/api/connection';
 import { tileFolder } from '../../services/map-tiles.service';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -16,7 +17,9 @@ import {
 } from './scene';
 import { tileUrl } from './tileUrl';
 
-const TILE_REFRESH_SECONDS = (7 * DAY_MS) / 1000;
+// iOS keeps whatever was answered as the tile, even a proxy's error page, so it asks again sooner.
+const TILE_REFRESH_SECONDS = (Platform.OS === 'ios' ? HOUR_MS : 7 * DAY_MS) / 1000;
+const TILE_PIXELS = 2 * TILE_POINTS;
 const MIDDLE = { x: 0.5, y: 0.5 };
 const AREA_ALPHA = Math.round(AREA_OPACITY * 255).toString(16);
 
@@ -47,6 +50,7 @@ function MeasuredMap(props: MapSurfaceProps & { width: number }): ReactElement {
   const { camera, markers, area, interactive, onEvent, width } = props;
   const theme = useScheme();
   const colors = useColors();
+  const online = useOnline();
   const map = useRef<Maps>(null);
   useEffect(() => map.current?.animateToRegion(regionOf(camera, width), 250), [camera, width]);
 
@@ -84,6 +88,9 @@ function MeasuredMap(props: MapSurfaceProps & { width: number }): ReactElement {
         urlTemplate={tileUrl(theme)}
         shouldReplaceMapContent
         maximumZ={MAP_MAX_ZOOM}
+        tileSize={TILE_PIXELS}
+        // Only in this mode is a missing tile enlarged from a kept one of a lower zoom.
+        offlineMode={!online}
         tileCachePath={tileFolder(theme)}
         tileCacheMaxAge={TILE_REFRESH_SECONDS}
         zIndex={-1}

@@ -15,10 +15,14 @@ const source = { html: mapPage.html, baseUrl: 'file:///' };
 export function WebViewMap({ camera, onEvent, ...content }: MapSurfaceProps): ReactElement {
   const webView = useRef<WebView>(null);
   const [loads, setLoads] = useState(0);
+  const [deaths, setDeaths] = useState(0);
   const online = useOnline();
   const scene = useLeafletScene(content);
-  const spareTileUrl = `file://${tileFolder(scene.theme)}/{z}/{x}/{y}`;
-  const sceneJson = JSON.stringify({ ...scene, spareTileUrl });
+  const bundled = {
+    tileUrl: `file://${tileFolder(scene.theme)}/{z}/{x}/{y}`,
+    maxZoom: mapPage.tilesZoom,
+  };
+  const sceneJson = JSON.stringify({ ...scene, bundled });
 
   useEffect(() => {
     if (loads > 0) webView.current?.injectJavaScript(`giveawayMap.look(${JSON.stringify(camera)})`);
@@ -35,6 +39,7 @@ export function WebViewMap({ camera, onEvent, ...content }: MapSurfaceProps): Re
 
   return (
     <WebView
+      key={deaths}
       ref={webView}
       aria-label={content.label}
       source={source}
@@ -44,6 +49,8 @@ export function WebViewMap({ camera, onEvent, ...content }: MapSurfaceProps): Re
       nestedScrollEnabled={content.interactive}
       setBuiltInZoomControls={false}
       onMessage={receive}
+      // Android ends the page's process when memory is short, and such a web view stays blank.
+      onRenderProcessGone={() => setDeaths(deaths + 1)}
       style={styles.page}
     />
   );

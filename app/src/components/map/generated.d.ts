@@ -1,6 +1,6 @@
 // Written by build/map-assets.mjs when Metro starts.
 declare module '*/generated/map-page.json' {
-  const page: { html: string; tilesVersion: string };
+  const page: { html: string; tilesVersion: string; tilesZoom: number };
   export default page;
 }
 

@@ -1,5 +1,5 @@
 import { boundsAt, MAP_MAX_ZOOM, wrapLongitude, type MapTheme, type Point } from '@giveaway/core';
-import { circle, map as leafletMap, tileLayer, Util, type Layer, type Marker } from 'leaflet';
+import { circle, map as leafletMap, tileLayer, type Layer, type Marker } from 'leaflet';
 import 'leaflet/dist/leaflet.css';
 import type { Colors } from '../../../libs/theme/tokens';
 import { AREA_OPACITY, MIN_ZOOM, type Camera, type MapEvent, type MapScene } from '../scene';
@@ -11,8 +11,8 @@ export interface LeafletScene extends Omit<MapScene, 'camera'> {
   colors: Colors;
   online: boolean;
   tileUrl: string;
-  /** Tried for a tile that the server did not deliver. */
-  spareTileUrl?: string;
+  /** Tiles on the device. They lie under the server's, and show where those are missing. */
+  bundled?: { tileUrl: string; maxZoom: number };
 }
 
 export interface LeafletMap {
@@ -23,13 +23,9 @@ export interface LeafletMap {
 
 const wrapped = ({ lat, lng }: Point): Point => ({ lat, lng: wrapLongitude(lng) });
 
-function createTiles({ tileUrl, spareTileUrl }: LeafletScene): Layer {
-  const tiles = tileLayer(tileUrl, { maxZoom: MAP_MAX_ZOOM, updateWhenZooming: false });
-  return tiles.on('tileerror', ({ tile, coords }) => {
-    const spare = spareTileUrl && Util.template(spareTileUrl, coords);
-    if (spare && tile.getAttribute('src') !== spare) tile.src = spare;
-  });
-}
+/** Enlarged any further, a tile is only a blur. */
+const MOST_STEPS_ENLARGED = 4;
+const TILES = { maxZoom: MAP_MAX_ZOOM, updateWhenZooming: false };
 
 /** Call `look` before the first `show`. */
 export function createMap(element: HTMLElement, onEvent: (event: MapEvent) => void): LeafletMap {
@@ -57,7 +53,7 @@ export function createMap(element: HTMLElement, onEvent: (event: MapEvent) => vo
 
   /** Layers are keyed by all that they show, so that the unchanged ones keep their focus. */
   function show(scene: LeafletScene): void {
-    const { colors, area, interactive } = scene;
+    const { colors, area, interactive, bundled } = scene;
     const before = layers;
     layers = new Map();
     const keep = (shown: unknown, create: () => Layer): void => {
@@ -65,7 +61,12 @@ export function createMap(element: HTMLElement, onEvent: (event: MapEvent) => vo
       layers.set(key, before.get(key) ?? create().addTo(map));
     };
 
-    keep([scene.tileUrl, scene.online], () => createTiles(scene));
+    keep([scene.tileUrl, scene.online], () => tileLayer(scene.tileUrl, TILES));
+    if (bundled) {
+      const maxZoom = bundled.maxZoom + MOST_STEPS_ENLARGED;
+      const options = { ...TILES, maxZoom, maxNativeZoom: bundled.maxZoom, zIndex: 0 };
+      keep(bundled, () => tileLayer(bundled.tileUrl, options));
+    }
     if (area) {
       const centre = inView(area.centre);
       const look = { color: colors.accentFill, weight: 2, fillOpacity: AREA_OPACITY };
