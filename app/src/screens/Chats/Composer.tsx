@@ -7,8 +7,9 @@ import {
   type Conversation,
 } from '@giveaway/core';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Chip, ChipRow, IconButton, InlineError, Row, useInputStyles } from '../../components';
+import { GrowingInput } from '../../components/GrowingInput';
 import { PhotoSheet } from '../../components/photos';
 import { useDiscardGuard } from '../../libs/hooks/useDiscardGuard';
 import { useT } from '../../libs/i18n';
@@ -25,7 +26,6 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
   const colors = useColors();
   const input = useInputStyles();
   const [text, setText] = useState('');
-  const [height, setHeight] = useState(0);
   const [error, setError] = useState<unknown>();
   const [sheet, setSheet] = useState<'photo' | 'pin'>();
   const hasUnsent = useUnsent(({ messages }) => messages.some(item => item.conversationId === id));
@@ -76,15 +76,13 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
             onPress={() => setSheet('pin')}
           />
         )}
-        <TextInput
-          multiline
+        <GrowingInput
           aria-label={t('chat.message')}
           placeholder={t('chat.message')}
           placeholderTextColor={colors.muted}
           value={text}
           onChangeText={setText}
-          onContentSizeChange={({ nativeEvent }) => setHeight(nativeEvent.contentSize.height)}
-          style={[input.text, input.box, styles.input, { height: text ? height : size.touch }]}
+          style={[input.text, input.box, styles.input]}
         />
         <IconButton
           icon="arrow-up"
