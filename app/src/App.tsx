@@ -9,8 +9,9 @@ import { useColors, useScheme } from './libs/theme';
 import { SessionGate } from './navigation/SessionGate';
 import { queryClient } from './services/api';
 import { useConnectionWatch } from './services/api/useConnectionWatch';
+import './services/background-task.service';
 import { applyAppearance, hideSplash } from './services/device.service';
-import './services/push/inbox-task.service';
+import { lookForOpeningLink } from './services/links.service';
 import { restoreSession } from './services/session.service';
 import { useSettings } from './stores/settings.store';
 
@@ -23,6 +24,7 @@ export function App(): ReactElement {
   useEffect(() => applyAppearance(theme, language), [theme, language]);
 
   useEffect(() => {
+    lookForOpeningLink();
     void restoreSession().finally(() => {
       setRestored(true);
       hideSplash();

@@ -5,7 +5,8 @@ import BootSplash from 'react-native-bootsplash';
 import Config from 'react-native-config';
 import type { Settings } from '../stores/settings.store';
 
-export const builtInServerUrl = (): string => Config.SERVER_URL ?? 'http://localhost:8080';
+export const builtInServerUrl = (): string =>
+  Config.SERVER_URL?.trim().replace(/\/+$/, '') || 'http://localhost:8080';
 export const canChangeServer: boolean = true;
 
 /** The client-made id that makes a create safe to repeat. */

@@ -1,5 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 // A link that arrives before sign-in waits here until there are screens to open it in.
 let waiting: Promise<string | null> = Linking.getInitialURL();
@@ -9,6 +9,11 @@ Linking.addEventListener('url', ({ url }) => {
   if (open) open(url);
   else waiting = Promise.resolve(url);
 });
+
+/** Android can start the app anew in a process that is still alive, and sends no event for that link. */
+export function lookForOpeningLink(): void {
+  if (Platform.OS === 'android') waiting = waiting.then(url => url ?? Linking.getInitialURL());
+}
 
 export const linkSource: Omit<LinkingOptions<object>, 'config'> = {
   prefixes: ['giveaway://', 'giveaway-staging://', 'https://*'],

@@ -13,7 +13,7 @@ export interface AccountData {
 }
 
 const accountData = new Set<AccountData>();
-let closeCache: (() => Promise<void>) | undefined;
+let cache: ReturnType<typeof openCache> | undefined;
 let leaving: Promise<unknown> = Promise.resolve();
 
 /**
@@ -31,23 +31,24 @@ export function countUnsent(): number {
 
 useSession.subscribe(({ me }, before) => {
   if (me || !before.me) return;
-  leaving = Promise.allSettled([closeCache?.(), forgetToken()]);
-  closeCache = undefined;
+  leaving = Promise.allSettled([cache?.then(close => close()), forgetToken()]);
+  cache = undefined;
 });
 
 async function enter(me: Me): Promise<void> {
-  // Android can mount the app again in a process that still holds the session.
-  closeCache ??= await openCache(me.id);
+  // The background task and the screens may both start in one process, even at the same time.
+  await (cache ??= openCache(me.id));
   useSession.setState({ me, endedBy: null });
 }
 
 /** Loads what the device remembers. It asks the server only where a cookie might be all there is. */
 export async function restoreSession(): Promise<void> {
-  const [, , mayBeSignedIn] = await Promise.all([
+  const [, mayBeSignedIn] = await Promise.all([
     useSettings.persist.rehydrate(),
-    useSession.persist.rehydrate(),
     loadToken().catch(() => false),
   ]);
+  // Last, since a call for `me` that went out without the token would end the session.
+  await useSession.persist.rehydrate();
   const me = useSession.getState().me ?? (mayBeSignedIn && (await api('getMe').catch(() => null)));
   if (me) await enter(me);
 }

@@ -13,7 +13,7 @@ export async function loadToken(): Promise<boolean> {
 export async function saveToken(value: string): Promise<void> {
   await Keychain.setGenericPassword('session', value, {
     service,
-    // The inbox is fetched in the background, while the phone may be locked.
+    // The background task needs it while the phone may be locked.
     accessible: Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
   });
   token = value;

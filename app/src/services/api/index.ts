@@ -1,6 +1,6 @@
-export { photoUrl, serverUrl } from './address';
+export { serverUrl } from './address';
 export { invalidate, listKey, queryClient, queryKey, wipeCachedContent } from './cache';
 export { api, checkServer, readAnswer, type Input, type Output } from './client';
 export { isOnline, onOnlineChange, useOnline } from './connection';
 export { errorText, hasCode, isNetworkError, isRefusal } from './errors';
-export { useApiList, useApiMutation, useApiQuery, type ItemOf, type Paged } from './hooks';
+export { useApiList, useApiMutation, useApiQuery, type Paged } from './hooks';

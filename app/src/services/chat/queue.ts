@@ -17,7 +17,7 @@ import { onSocketEvent, retryDelay } from '../socket';
 import { deliver } from './deliver';
 import { takeMessage } from './threads';
 
-const busyConversations = new Set<string>();
+const sendingByConversation = new Map<string, Promise<void>>();
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
 let failures = 0;
 let lastOrder = 0;
@@ -54,22 +54,30 @@ async function send(message: Unsent): Promise<void> {
 async function sendInOrder(conversationId: string): Promise<void> {
   const next = (): Unsent | undefined =>
     waiting().find(message => message.conversationId === conversationId);
-  busyConversations.add(conversationId);
   try {
     for (let message = next(); message && isOnline(); message = next()) await send(message);
     failures = 0;
   } catch {
     clearTimeout(retryTimer);
     retryTimer = setTimeout(flush, retryDelay(failures++));
-  } finally {
-    busyConversations.delete(conversationId);
   }
 }
 
 function flush(): void {
-  for (const { conversationId } of waiting()) {
-    if (!busyConversations.has(conversationId)) void sendInOrder(conversationId);
+  for (const { conversationId: id } of waiting()) {
+    if (sendingByConversation.has(id)) continue;
+    sendingByConversation.set(
+      id,
+      sendInOrder(id).finally(() => sendingByConversation.delete(id)),
+    );
   }
+}
+
+/** Loads the account's queue, and resolves once each chat has been tried. */
+export async function sendUnsent(accountId: string): Promise<void> {
+  await loadUnsent(accountId);
+  flush();
+  await Promise.all(sendingByConversation.values());
 }
 
 /** Resolves once the message would survive a restart. It goes out as soon as it can. */
@@ -93,7 +101,7 @@ export async function retryMessage(message: Unsent): Promise<void> {
 /** Sends the account's queue until the returned function is called. */
 export function runQueue(accountId: string): () => void {
   const stops = [onOnlineChange(flush), onSocketEvent('ready', flush)];
-  void loadUnsent(accountId).then(flush);
+  void sendUnsent(accountId);
   return () => {
     clearTimeout(retryTimer);
     for (const stop of stops) stop();

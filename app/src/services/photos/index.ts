@@ -1,2 +1,2 @@
 export { forgetPhotos, keepPhoto, useKeptUri, whenKept } from './store';
-export { startUpload, uploadPhoto, useUploads, withPhotos, type Upload } from './upload';
+export { startUpload, uploadPhoto, useUploads, withPhotos } from './upload';

@@ -5,10 +5,10 @@ import { toast } from '../../components/toast';
 import { inBackground } from '../../libs/hooks/useIsLooking';
 import { currentLanguage } from '../../libs/i18n';
 import { invalidate } from '../api';
+import { startBackgroundTask, stopBackgroundTask } from '../background-task.service';
 import { newId } from '../device.service';
 import { navigationRef } from '../navigation.service';
 import { pushGateway } from '../push/gateway';
-import { startInboxTask, stopInboxTask } from '../push/inbox-task.service';
 import { isOnScreen, markSeen, openNotification } from '../push/open';
 import { raiseInSystem, takeNews } from '../push/raise';
 import { useInbox } from '../push/useInbox';
@@ -23,7 +23,7 @@ import {
 
 const reloadInbox = (): void => void invalidate('notifications');
 
-registerAccountData({ wipe: stopInboxTask });
+registerAccountData({ wipe: stopBackgroundTask });
 
 function announce(notification: Notification): void {
   if (inBackground()) {
@@ -84,7 +84,7 @@ function catchUp(): void {
 export function usePush(): void {
   useInboxEffects();
   useEffect(() => {
-    startInboxTask().catch(console.warn);
+    startBackgroundTask().catch(console.warn);
     const appState = AppState.addEventListener('change', state => state === 'active' && catchUp());
     const stops = [
       pushGateway.onMessage(announce),

@@ -1,2 +1,2 @@
 export { keepSocketOpen, retryDelay, sendFrame } from './connection';
-export { onSocketEvent, type SocketEvents } from './events';
+export { onSocketEvent } from './events';

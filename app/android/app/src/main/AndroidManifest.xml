@@ -5,7 +5,7 @@
   <uses-permission android:name="android.permission.ACCESS_FINE_LOCATION"/>
   <uses-permission android:name="android.permission.CAMERA"/>
   <uses-permission android:name="android.permission.POST_NOTIFICATIONS"/>
-  <!-- Keeps the task that fetches the inbox scheduled across a restart. -->
+  <!-- Keeps the background task scheduled across a restart. -->
   <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED"/>
 
   <!-- Libraries ask for these, and the app has no use for them. -->
@@ -42,6 +42,8 @@
     <!-- The notifications library links Firebase. Ours are local, so it must stay dormant. -->
     <meta-data android:name="firebase_messaging_auto_init_enabled" android:value="false"/>
     <meta-data android:name="firebase_analytics_collection_enabled" android:value="false"/>
+    <!-- Sentry would report hangs from native code, past the filter that every report must pass. -->
+    <meta-data android:name="io.sentry.anr.enable" android:value="false"/>
 
     <activity
       android:name=".MainActivity"

@@ -1,0 +1,47 @@
+import * as BackgroundTask from 'expo-background-task';
+import * as TaskManager from 'expo-task-manager';
+import { useSession } from '../stores/session.store';
+import { api } from './api';
+import { sendUnsent } from './chat';
+import { sendDrafts } from './outbox';
+import { raiseInSystem } from './push/raise';
+import { restoreSession } from './session.service';
+import { showUnseenCount } from './system-notifications.service';
+import { loadToken } from './token.service';
+
+/** Phones keep the task under this name across updates, so it must not change. */
+const TASK = 'fetch-inbox';
+/** The shortest that Android allows. iOS takes it as a wish. */
+const INTERVAL_MINUTES = 15;
+
+async function catchUp(): Promise<void> {
+  // The system may start the app for this task alone, with nothing loaded yet. A keychain that
+  // cannot be read ends the run here, before a call without the token would end the session.
+  if (!useSession.getState().me && (await loadToken())) await restoreSession();
+  const { me } = useSession.getState();
+  if (!me) return;
+  // This call also tells the queues that the server can be reached again.
+  const { items, unseen } = await api('notifications');
+  try {
+    await raiseInSystem(items);
+    await showUnseenCount(unseen);
+  } finally {
+    await Promise.all([sendUnsent(me.id), sendDrafts()]);
+  }
+}
+
+// It must be defined as the bundle loads, or the library takes the task for removed.
+TaskManager.defineTask(TASK, () =>
+  catchUp().then(
+    () => BackgroundTask.BackgroundTaskResult.Success,
+    () => BackgroundTask.BackgroundTaskResult.Failed,
+  ),
+);
+
+export function startBackgroundTask(): Promise<void> {
+  return BackgroundTask.registerTaskAsync(TASK, { minimumInterval: INTERVAL_MINUTES });
+}
+
+export function stopBackgroundTask(): Promise<void> {
+  return BackgroundTask.unregisterTaskAsync(TASK);
+}

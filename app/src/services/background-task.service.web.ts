@@ -1,0 +1,4 @@
+// A closed browser tab runs nothing; mail takes over there.
+export async function startBackgroundTask(): Promise<void> {}
+
+export async function stopBackgroundTask(): Promise<void> {}
