@@ -29,4 +29,4 @@ const onPlatform = platform => ({
   setupFilesAfterEnv: deviceMocks,
 });
 
-module.exports = { projects: [onPlatform('ios'), onPlatform('android')], testTimeout: 400_000 };
+module.exports = { projects: [onPlatform('ios'), onPlatform('android')], testTimeout: 60_000 };

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { registerAccountData } from '../../src/services/session.service';
 import { useSettings } from '../../src/stores/settings.store';
 import {
@@ -76,4 +76,15 @@ test('a link from the web opens its screen in the running app', async () => {
   await screen.findByText(/Nothing nearby yet/);
   await act(async () => receiveLink({ url: 'https://giveaway.example.org/groups' }));
   expect(await screen.findByRole('tab', { name: 'Groups', selected: true })).toBeVisible();
+});
+
+test('a link also opens when the screens start anew in a process that is still alive', async () => {
+  const ada = await neighbour('Ada');
+  await openApp({ as: ada });
+  await screen.findByLabelText('Search nearby');
+  await screen.unmountAsync();
+  // Android holds the link in the new activity's intent; iOS sends an event.
+  if (Platform.OS === 'android') Linking.getInitialURL.mockResolvedValueOnce('giveaway://settings');
+  await openApp({ at: Platform.OS === 'ios' ? '/settings' : undefined });
+  expect(await screen.findByText('Export my data')).toBeOnTheScreen();
 });

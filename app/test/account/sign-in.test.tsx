@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import Config from 'react-native-config';
 import * as Keychain from 'react-native-keychain';
+import { serverUrl } from '../../src/services/api';
 import { neighbour, newEmail, openApp, press, server, setConnected, user } from '../support/app';
 
 async function askForCode(email) {
@@ -78,4 +80,9 @@ test('the server can be changed, but only to one that answers', async () => {
   await waitFor(async () =>
     expect(JSON.parse(await AsyncStorage.getItem('settings')).state.serverUrl).toBe(server.url),
   );
+});
+
+test('a built-in address that ends in a slash is the same server', () => {
+  Config.SERVER_URL = 'https://giveaway.example.org/ ';
+  expect(serverUrl()).toBe('https://giveaway.example.org');
 });

@@ -1,20 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { retryDelay } from '../../src/services/socket';
-import { answerDialog, neighbour, openApp, press, setConnected, user } from '../support/app';
-
-async function chatting() {
-  const [ada, ben] = [await neighbour('Ada'), await neighbour('Ben')];
-  const post = await ada.post();
-  const { id } = await ben.api('startConversation', { body: { postId: post.id } });
-  await ben.api('sendMessage', { params: { id }, body: { text: 'Still there?' } });
-  const latest = async () => (await ada.api('messages', { params: { id } })).items;
-  return { ada, ben, post, id, latest };
-}
-
-async function write(text) {
-  await user.paste(await screen.findByLabelText('Message'), text);
-  await press('Send');
-}
+import {
+  answerDialog,
+  chatting,
+  openApp,
+  press,
+  setConnected,
+  user,
+  writeMessage,
+} from '../support/app';
 
 test('a message arrives over the socket and is marked as read', async () => {
   const { ada, ben, id } = await chatting();
@@ -31,19 +26,49 @@ test('offline messages wait; a refused one keeps its text and says why', async (
   await openApp({ as: ben, at: `/chats/${id}` });
   await screen.findByText('Still there?');
   await setConnected(false);
-  await write('On my way');
+  await writeMessage('On my way');
   await screen.findByText('Offline – messages will send when connected');
   await screen.findByText('Waiting to send');
   await setConnected(true);
   await waitFor(async () => expect((await latest())[0].text).toBe('On my way'));
 
   await setConnected(false);
-  await write('Too late');
+  await writeMessage('Too late');
   await ada.api('blockUser', { params: { userId: ben.id } });
   await setConnected(true);
   expect(await screen.findByRole('alert')).toHaveTextContent(/closed to new messages/);
   expect(screen.getByText('Too late')).toBeOnTheScreen();
   expect(await latest()).toHaveLength(2);
+});
+
+test('a photo that fails four times says so, lets later messages pass, and goes on retry', async () => {
+  const { ben, id, latest } = await chatting();
+  await openApp({ as: ben, at: `/chats/${id}` });
+  const upload = jest.spyOn(XMLHttpRequest.prototype, 'send').mockImplementation(function () {
+    this.onerror();
+  });
+  await press('Send a photo');
+  await press('Choose from gallery');
+  await screen.findByText('Sending…');
+  await writeMessage('Like this one');
+  await screen.findByText('Not sent');
+  expect(screen.getAllByText('Upload failed – retry')).not.toEqual([]);
+  expect(upload).toHaveBeenCalledTimes(4);
+  await waitFor(async () => expect((await latest())[0].text).toBe('Like this one'));
+
+  upload.mockRestore();
+  await press('Try again');
+  await waitFor(() => expect(screen.queryByText('Not sent')).not.toBeOnTheScreen());
+  await waitFor(async () =>
+    expect(await latest()).toMatchObject([{ photoKey: expect.any(String) }, {}, {}]),
+  );
+});
+
+test('the message field has no set height, with which it would not grow on iOS', async () => {
+  const { ben, id } = await chatting();
+  await openApp({ as: ben, at: `/chats/${id}` });
+  const { multiline, style } = (await screen.findByLabelText('Message')).props;
+  expect([multiline, StyleSheet.flatten(style).height]).toEqual([true, undefined]);
 });
 
 test('the giver reserves from the chat, hands over and rates', async () => {

@@ -1,28 +1,33 @@
 import { existsSync, readdirSync } from 'node:fs';
 import { DocumentDirectoryPath } from '@dr.pogodin/react-native-fs';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { system } from 'expo-notifications';
 import { Linking } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 import Share from 'react-native-share';
 import { VisionCamera } from 'react-native-vision-camera';
 import sharp from 'sharp';
+// The carousel loads lazily, and compiling it would outlast a test's wait.
+import '../../src/screens/PostDetail/Slides';
 import { keepPhoto, whenKept } from '../../src/services/photos';
 import { countUnsent, forgetAccount } from '../../src/services/session.service';
-import { answerDialog, neighbour, openApp, press, server, setConnected } from '../support/app';
+import {
+  answerDialog,
+  neighbour,
+  openApp,
+  press,
+  server,
+  setConnected,
+  type,
+  writePost,
+} from '../support/app';
 
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const titlesOf = async person => (await person.api('myPosts')).items.map(post => post.title);
 
 function keptPhotos({ id }) {
   const folder = `${DocumentDirectoryPath}/photos/${id}`;
   return existsSync(folder) ? readdirSync(folder) : [];
-}
-
-async function writePost(title) {
-  await press('Choose from gallery');
-  await screen.findByRole('button', { name: 'Remove photo 1' });
-  await type('Title', title);
 }
 
 afterEach(() => {
@@ -85,6 +90,39 @@ test('a post made in airplane mode keeps its shrunk photo and goes out on reconn
   await setConnected(true);
   expect(await screen.findByText('No drafts')).toBeOnTheScreen();
   expect(await titlesOf(giver)).toEqual(['Oak chair']);
+});
+
+test('an offer to a waiting neighbour that was made offline reaches them on reconnect', async () => {
+  const [giver, seeker] = [await neighbour('Ada'), await neighbour('Ben')];
+  await seeker.post({ type: 'wanted', title: 'Looking for a bike', photoKeys: [] });
+  await openApp({ as: giver, at: '/new' });
+  await writePost('Kids bike');
+  await press('Offer');
+  await setConnected(false);
+  await press('Publish');
+  await screen.findByText('Saved as a draft');
+  expect((await seeker.api('conversations')).items).toEqual([]);
+
+  await setConnected(true);
+  await screen.findByText('“Kids bike” is published');
+  expect((await seeker.api('conversations')).items).toMatchObject([
+    { partner: { id: giver.id }, unreadCount: 1 },
+  ]);
+});
+
+test('the permission for notifications is asked for after the first post, not before or again', async () => {
+  system.reset();
+  system.answer = 'undetermined';
+  await openApp({ as: await neighbour('Ada') });
+  for (const [askedBefore, title] of ['Oak chair', 'Desk lamp'].entries()) {
+    await press('New post');
+    await writePost(title);
+    expect(system.asked).toBe(askedBefore);
+    await press('Publish');
+    await screen.findByText('Approximate area');
+    await press('Back');
+    expect(system.asked).toBe(1);
+  }
 });
 
 test('sign-out counts drafts as unsent, and wipes them with their photos', async () => {

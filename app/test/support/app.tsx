@@ -1,9 +1,12 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import {
   act,
   cleanup,
   configure,
+  fireEvent,
   render,
   screen,
   userEvent,
@@ -16,12 +19,21 @@ import { setOnline } from '../../src/services/api/connection';
 import { forgetAccount } from '../../src/services/session.service';
 import { saveToken } from '../../src/services/token.service';
 import { useSettings } from '../../src/stores/settings.store';
-import { server } from './server';
+import { neighbour, server } from './server';
 
 export { neighbour, newcomer, newEmail, server } from './server';
 
-// With a cold cache, Babel compiles a lazy screen while the test waits for it.
-configure({ asyncUtilTimeout: 90_000 });
+// With a cold cache Babel takes long over a lazy screen, which must not count against a test's wait.
+const screens = join(__dirname, '../../src/screens');
+for (const file of readdirSync(screens, { recursive: true })) {
+  if (file.endsWith('Screen.tsx')) require(join(screens, file));
+}
+require('../../src/navigation/AppNavigator');
+
+configure({ asyncUtilTimeout: 10_000 });
+
+// A real server answers when it likes, so not every update can be wrapped in `act`.
+beforeAll(() => void (global.IS_REACT_ACT_ENVIRONMENT = false));
 
 const reachableFetch = global.fetch;
 const [[, receiveLink]] = Linking.addEventListener.mock.calls;
@@ -30,6 +42,32 @@ export const user = userEvent.setup();
 
 export async function press(name, role = 'button') {
   await user.press(await screen.findByRole(role, { name }));
+}
+
+export async function type(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Fills in the open form for a post. */
+export async function writePost(title) {
+  await press('Choose from gallery');
+  await screen.findByRole('button', { name: 'Remove photo 1' });
+  await type('Title', title);
+}
+
+/** Ben has asked Ada for her chair. */
+export async function chatting() {
+  const [ada, ben] = [await neighbour('Ada'), await neighbour('Ben')];
+  const post = await ada.post();
+  const { id } = await ben.api('startConversation', { body: { postId: post.id } });
+  await ben.api('sendMessage', { params: { id }, body: { text: 'Still there?' } });
+  const latest = async () => (await ada.api('messages', { params: { id } })).items;
+  return { ada, ben, post, id, latest };
+}
+
+export async function writeMessage(text) {
+  await user.paste(await screen.findByLabelText('Message'), text);
+  await press('Send');
 }
 
 /** Starts the whole app: signed in `as` someone, and opened by a link `at` an address. */

@@ -5,6 +5,8 @@ import { text } from 'node:stream/consumers';
 import * as Files from '@dr.pogodin/react-native-fs';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Share from 'react-native-share';
+// The sheet loads lazily, and compiling it would outlast a test's wait.
+import '../../src/screens/Safety/ReportSheet';
 import {
   captureCrash,
   startCrashReports,
