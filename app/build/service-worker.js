@@ -71,15 +71,9 @@ async function photo(event) {
   const cache = await caches.open(PHOTO_CACHE);
   const kept = await cache.match(url, { ignoreVary: true });
   if (kept) return kept;
-  try {
-    // Kept out of the browser's own cache, which the app could not empty after a block.
-    const response = await fetch(url, { cache: 'no-store' });
-    if (response.ok && response.headers.get('content-type') === 'image/jpeg') {
-      event.waitUntil(keepPhoto(cache, url, response.clone()));
-    }
-    return response;
-  } catch {
-    // The browser still holds the photos from before this worker first started.
-    return fetch(url, { cache: 'force-cache' });
+  const response = await fetch(event.request);
+  if (response.ok && response.headers.get('content-type') === 'image/jpeg') {
+    event.waitUntil(keepPhoto(cache, url, response.clone()));
   }
+  return response;
 }

@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@giveaway/core';
 import type { FastifyReply } from 'fastify';
 import type { Api } from '../http/api';
-import { SESSION_COOKIE } from '../http/viewer';
+import { clientOf, SESSION_COOKIE } from '../http/viewer';
 import { forgetOldCodes, sendCode, spendCode } from './codes';
 import { toMe } from './person';
 import { updateProfile } from './profile';
@@ -19,7 +19,11 @@ export function registerAccounts({ ctx, route }: Api): void {
   }
 
   route('requestCode', async ({ body, request }) => {
-    await sendCode(ctx, { email: body.email, client: request.ip, locale: body.locale ?? 'en' });
+    await sendCode(ctx, {
+      email: body.email,
+      client: clientOf(request),
+      locale: body.locale ?? 'en',
+    });
     return { ok: true } as const;
   });
 

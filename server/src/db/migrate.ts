@@ -12,6 +12,7 @@ import { createHandover } from './migrations/09-handover';
 import { createSharing } from './migrations/10-sharing';
 import { createPlaces } from './migrations/11-places';
 import { createTrust } from './migrations/12-trust';
+import { createRates } from './migrations/16-rates';
 
 /** A released migration never changes; add a new one below it. */
 const steps = {
@@ -27,6 +28,7 @@ const steps = {
   '10-sharing': createSharing,
   '11-places': createPlaces,
   '12-trust': createTrust,
+  '16-rates': createRates,
 };
 
 export async function migrate<Tables>(db: Kysely<Tables>, engine: Engine): Promise<void> {

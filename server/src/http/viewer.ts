@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { ApiError, type Access, type Point } from '@giveaway/core';
 import type { FastifyRequest } from 'fastify';
+import ipaddr from 'ipaddr.js';
 import type { UserRow } from '../db/tables/accounts';
 import type { Context } from '../platform/context';
 
@@ -14,6 +15,13 @@ export type Neighbour = Viewer & { home: Point };
 
 export function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('base64url');
+}
+
+/** The sender's network address. An IPv6 household has a whole /64 to choose from. */
+export function clientOf({ ip }: FastifyRequest): string {
+  if (!ipaddr.IPv6.isValid(ip)) return ip;
+  const address = ipaddr.process(ip);
+  return 'parts' in address ? address.parts.slice(0, 4).join(':') : address.toString();
 }
 
 export function homeOf({

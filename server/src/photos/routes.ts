@@ -28,7 +28,7 @@ export async function registerPhotos({ ctx, fastify, route }: Api): Promise<void
   route('uploadPhoto', async ({ viewer, query, request }) => {
     const key = query.id ?? randomUUID();
     const isStored = await isAlreadyStored(ctx, key, viewer.id);
-    if (!isStored) await assertMayUpload(ctx, viewer.id);
+    if (!isStored) await assertMayUpload(ctx, viewer.id, key);
     const upload = await readUpload(request);
     if (!isStored) await storePhoto(ctx, key, viewer.id, upload);
     return { key };
@@ -44,12 +44,8 @@ export async function registerPhotos({ ctx, fastify, route }: Api): Promise<void
         .executeTakeFirst(),
     );
     const jpeg = found(await ctx.photos.get(key, query.size));
-    // "Vary" keeps a browser from showing one account's cached photos to the next.
-    return reply
-      .type('image/jpeg')
-      .header('cache-control', 'private, max-age=604800, immutable')
-      .header('vary', 'cookie, authorization')
-      .send(jpeg);
+    // The app keeps photos itself, where a block can clear them. It cannot clear an HTTP cache.
+    return reply.type('image/jpeg').header('cache-control', 'private, no-store').send(jpeg);
   });
 
   ctx.jobs.every('photos.sweep', HOUR_MS, () => sweepPhotos(ctx));

@@ -1,6 +1,7 @@
 import { ApiError, DAY_MS, PHOTO_SIZES } from '@giveaway/core';
 import type { Context } from '../platform/context';
 import { isRepeat } from '../platform/records';
+import type { Scope } from '../platform/transaction';
 import { encodePhoto } from './encode';
 
 const UPLOADS_PER_DAY = 500;
@@ -29,12 +30,17 @@ export async function isAlreadyStored(
   );
 }
 
-export async function assertMayUpload(ctx: Context, uploaderId: string): Promise<void> {
-  const { uploads } = await ctx.db
+export async function assertMayUpload(
+  scope: Scope,
+  uploaderId: string,
+  key: string,
+): Promise<void> {
+  const { uploads } = await scope.db
     .selectFrom('photos')
     .select(photo => photo.fn.countAll<number>().as('uploads'))
     .where('uploaderId', '=', uploaderId)
-    .where('createdAt', '>', ctx.now() - DAY_MS)
+    .where('createdAt', '>', scope.now() - DAY_MS)
+    .where('key', '<>', key)
     .executeTakeFirstOrThrow();
   if (uploads >= UPLOADS_PER_DAY) throw new ApiError('upload_limit');
 }
@@ -48,14 +54,21 @@ export async function storePhoto(
   const { thumbhash, thumb, full } = await encodePhoto(upload);
   const now = ctx.now();
   // The row comes first, so that the sweep finds the files of an upload that was cut short.
-  const claimed = await ctx.db
-    .insertInto('photos')
-    .values({ key, uploaderId, thumbhash, unusedSince: now, createdAt: now })
-    .onConflict(conflict =>
-      conflict.column('key').doUpdateSet({ thumbhash }).where('photos.uploaderId', '=', uploaderId),
-    )
-    .returning('key')
-    .executeTakeFirst();
+  const claimed = await ctx.transact(async tx => {
+    // Checked again, since other uploads may have passed the first check at the same time.
+    await assertMayUpload(tx, uploaderId, key);
+    return tx.db
+      .insertInto('photos')
+      .values({ key, uploaderId, thumbhash, unusedSince: now, createdAt: now })
+      .onConflict(conflict =>
+        conflict
+          .column('key')
+          .doUpdateSet({ thumbhash })
+          .where('photos.uploaderId', '=', uploaderId),
+      )
+      .returning('key')
+      .executeTakeFirst();
+  });
   if (!claimed) throw new ApiError('id_taken', 'id');
   await ctx.photos.put(key, 'thumb', thumb);
   await ctx.photos.put(key, 'full', full);

@@ -1,13 +1,15 @@
-import { createHmac, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { access, constants, mkdir } from 'node:fs/promises';
 import type { Logger } from 'pino';
-import type { Database, Db } from '../db/database';
+import type { Database } from '../db/database';
 import { openDatabase } from '../db/open';
 import { broadcastsMissed, Bus } from './bus';
 import { Jobs } from './jobs';
+import { createSecretOnce, keyedHashOf, type KeyedHash } from './keyed-hash';
 import { createLog } from './log';
 import { createMailer, type Mailer } from './mail';
 import { openPhotoStore, type PhotoStore } from './photo-store';
+import { Rates } from './rates';
 import { readSettings, SettingError, type Environment, type Settings } from './settings';
 import { Listeners } from './signal';
 import { Sockets } from './sockets';
@@ -24,12 +26,12 @@ export interface Context extends Scope {
   jobs: Jobs;
   bus: Bus;
   sockets: Sockets;
+  rates: Rates;
   mailer: Mailer;
   photos: PhotoStore;
   /** Where people reach this server, for links. */
   publicUrl: string;
-  /** A keyed hash with this installation's secret; `purpose` keeps different uses apart. */
-  keyedHash(purpose: string, text: string): string;
+  keyedHash: KeyedHash;
   /** A number from 0 up to 1 that nobody can predict. */
   random(): number;
 }
@@ -46,20 +48,6 @@ async function prepareDataDir(path: string): Promise<void> {
   }
 }
 
-async function loadSecret(db: Db): Promise<string> {
-  await db
-    .insertInto('secrets')
-    .values({ name: 'hashKey', value: randomBytes(32).toString('hex') })
-    .onConflict(conflict => conflict.doNothing())
-    .execute();
-  const { value } = await db
-    .selectFrom('secrets')
-    .select('value')
-    .where('name', '=', 'hashKey')
-    .executeTakeFirstOrThrow();
-  return value;
-}
-
 /** Opens the database and stores. Nothing runs yet, so commands can use it beside a server. */
 export async function createContext(
   env: Environment,
@@ -70,7 +58,8 @@ export async function createContext(
   await prepareDataDir(settings.DATA_DIR);
   const photos = await openPhotoStore(settings);
   const database = await openDatabase(settings, log);
-  let secret = await loadSecret(database.db);
+  await createSecretOnce(database.db);
+  let keyedHash = await keyedHashOf(database.db);
   const parts = {
     database,
     now,
@@ -80,7 +69,7 @@ export async function createContext(
   };
   // A restore may have brought another installation's secret.
   parts.bus.on(broadcastsMissed, async () => {
-    secret = await loadSecret(database.db);
+    keyedHash = await keyedHashOf(database.db);
   });
   return {
     ...parts,
@@ -91,11 +80,11 @@ export async function createContext(
     engine: database.engine,
     transact: createTransact(parts),
     sockets: new Sockets(),
+    rates: new Rates(database, now, settings.RATE_LIMIT_FACTOR),
     mailer: createMailer(settings),
     photos,
     publicUrl: settings.PUBLIC_URL ?? '',
-    keyedHash: (purpose, text) =>
-      createHmac('sha256', secret).update(`${purpose}:${text}`).digest('base64url'),
+    keyedHash: (purpose, text) => keyedHash(purpose, text),
     random: () => randomBytes(6).readUIntBE(0, 6) / 2 ** 48,
     ...replacements,
   };

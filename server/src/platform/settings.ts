@@ -10,6 +10,7 @@ export class SettingError extends Error {
   }
 }
 
+const ABOVE_ZERO = { error: 'must be a number above 0' };
 const text = z.string().optional();
 const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' });
 
@@ -44,6 +45,8 @@ const fields = z.object({
       'must be debug, info, warn, error or silent',
     )
     .default('info'),
+  RATE_LIMIT_FACTOR: z.coerce.number(ABOVE_ZERO).positive(ABOVE_ZERO).default(1),
+  DELETION_LOG: text,
   MAP_FILE: text,
   S3_ENDPOINT: webAddress.optional(),
   S3_BUCKET: text,

@@ -45,6 +45,7 @@ async function act(ctx: Context, { socket, userId }: Peer, { event, data }: Fram
     const { conversationId, position } = checked(clientFrameSchemas[event], data);
     return ctx.transact(tx => markRead(tx, userId, conversationId, position));
   }
+  if (await ctx.rates.spend('changes', userId)) throw new ApiError('too_fast');
   const { conversationId, ...body } = checked(clientFrameSchemas[event], data);
   const message = await ctx.transact(tx => sendMessage(tx, userId, conversationId, body));
   sendFrame(socket, 'message:ack', message);

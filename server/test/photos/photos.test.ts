@@ -123,7 +123,9 @@ test('only its uploader attaches a photo, and it is as visible as its post', asy
   expect(await other.outcome('updateMe', { body: { avatarKey: key } })).toBe('400 photo_unknown');
 
   const { id } = await me.post({ photoKeys: [key] });
-  expect((await other.send('getPhoto', photo)).headers.get('cache-control')).toMatch(/^private/);
+  expect((await other.send('getPhoto', photo)).headers.get('cache-control')).toBe(
+    'private, no-store',
+  );
   expect(await town.stranger.outcome('getPhoto', photo)).toBe('401 signed_out');
   await me.call('deletePost', { params: { id } });
   expect(await other.outcome('getPhoto', photo)).toBe('404 not_found');

@@ -1,3 +1,4 @@
+import { MINUTE_MS, PHOTO_SIZES } from '@giveaway/core';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import {
   Client,
@@ -14,6 +15,8 @@ import { startPostgres } from '../support/postgres';
 import { runCommand } from '../support/process';
 import { hasS3, startS3 } from '../support/s3';
 import { openSocket } from '../support/socket';
+import { ADA, liveFully } from '../trust/life';
+import { tablesHolding } from '../trust/support';
 
 const patiently = check => vi.waitFor(check, { timeout: 60_000, interval: 200 });
 
@@ -96,5 +99,31 @@ test.runIf(hasS3)(
       S3_SECRET_ACCESS_KEY: 'wrong',
     });
     expect(wrongKey.stderr).toMatch(/^S3_ENDPOINT: .*403\)\n$/);
+  },
+);
+
+test.runIf(hasS3)(
+  'deleting an account empties S3 of its photos, also after an outage',
+  { timeout: 300_000 },
+  async () => {
+    const s3 = await startS3();
+    const town = await openTown({ ...s3.env, LOG_LEVEL: 'silent' });
+    const { ada, ben } = await liveFully(town);
+    const photos = await town.ctx.db.selectFrom('photos').selectAll().execute();
+    async function filesOf({ id }) {
+      const reads = photos
+        .filter(photo => photo.uploaderId === id)
+        .flatMap(({ key }) => PHOTO_SIZES.map(size => s3.store('GET', key, size)));
+      return (await Promise.all(reads)).filter(Boolean).length;
+    }
+    expect([await filesOf(ada), await filesOf(ben)]).toEqual([14, 8]);
+
+    s3.freeze();
+    await ada.call('deleteMe');
+    await town.settle();
+    s3.thaw();
+    await town.advance(MINUTE_MS);
+    expect([await filesOf(ada), await filesOf(ben)]).toEqual([0, 8]);
+    expect(await tablesHolding(town.ctx, ADA)).toEqual([]);
   },
 );

@@ -1,16 +1,11 @@
 import { DAY_MS } from '@giveaway/core';
 import { expect, test } from 'vitest';
 import { signal } from '../../src/platform/signal';
-import { Client, emptyDatabase, openTown, scratchFolder, signUp, spawnServer } from '../support';
+import { openTown, signUp } from '../support';
 import { ask } from '../support/chat';
 import { runCommand } from '../support/process';
 import { openSocket } from '../support/socket';
-
-async function twoProcesses() {
-  const env = { ...(await emptyDatabase()), DATA_DIR: await scratchFolder() };
-  const [east, west] = await Promise.all([spawnServer(env), spawnServer(env)]);
-  return { env, east, west };
-}
+import { twoProcesses } from './support';
 
 test('a message and an alert cross from one process to the other, once each', async () => {
   const { east, west } = await twoProcesses();
@@ -30,17 +25,6 @@ test('a message and an alert cross from one process to the other, once each', as
   expect(await giverSocket.next('message:new')).toMatchObject({ text: 'Yes please' });
   expect(await seekerSocket.received('notification:new')).toEqual([]);
   expect(await giverSocket.received('message:new')).toEqual([]);
-});
-
-test('the post limit holds across processes', async () => {
-  const { east, west } = await twoProcesses();
-  const me = await signUp(east);
-  const clients = [me, new Client(west, me.token)];
-  const body = { type: 'wanted', title: 'Ladder' };
-  const outcomes = await Promise.all(
-    Array.from({ length: 26 }, (_, n) => clients[n % 2].outcome('createPost', { body })),
-  );
-  expect(outcomes.sort()).toEqual([...Array(20).fill('200'), ...Array(6).fill('409 post_limit')]);
 });
 
 test('a suspension in one process closes the socket in the other', async () => {

@@ -11,6 +11,7 @@ export async function openIdentityProvider() {
   const signing = await generateKeyPair('RS256');
   const appleKey = await generateKeyPair('ES256', { extractable: true });
   const revoked: string[] = [];
+  const outage = { isOn: false };
   const token = (provider: keyof typeof ISSUERS, claims: object, key = signing.privateKey) =>
     new SignJWT({
       iss: ISSUERS[provider],
@@ -25,6 +26,7 @@ export async function openIdentityProvider() {
       .sign(key);
 
   const server = createServer(async (request, response) => {
+    if (outage.isOn) return response.writeHead(503).end();
     const { pathname, searchParams } = new URL(request.url!, 'http://provider');
     const { nonce, state, redirect_uri } = Object.fromEntries(searchParams);
     if (pathname === '/o/oauth2/v2/auth') {
@@ -68,5 +70,5 @@ export async function openIdentityProvider() {
     APPLE_KEY_ID: 'KEY',
     APPLE_PRIVATE_KEY: await exportPKCS8(appleKey.privateKey),
   };
-  return { env, token, revoked, close: () => void server.close().closeAllConnections() };
+  return { env, token, revoked, outage, close: () => void server.close().closeAllConnections() };
 }

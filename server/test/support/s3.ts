@@ -66,5 +66,5 @@ export async function startS3() {
     },
     { timeout: 120_000, interval: 300 },
   );
-  return { env, freeze: () => weed.kill('SIGSTOP'), thaw: () => weed.kill('SIGCONT') };
+  return { env, store, freeze: () => weed.kill('SIGSTOP'), thaw: () => weed.kill('SIGCONT') };
 }

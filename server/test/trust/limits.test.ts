@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@giveaway/core';
 import { expect, test } from 'vitest';
 import { Client, openTown, outcomeOf } from '../support';
 
@@ -39,6 +40,25 @@ test.each([
     outcomeOf(await fetch(`${town.url}/api/health`, { headers: { 'x-forwarded-for': address } }));
   expect(await outcomes(31, () => from('192.0.2.1'))).toEqual({ 200: 30, '429 too_fast': 1 });
   expect(await from('192.0.2.2')).toBe(other);
+});
+
+test('an IPv6 household counts as one address, and IPv4 addresses in IPv6 form do not', async () => {
+  const town = await openTown({ RATE_LIMIT_FACTOR: '0.0001', TRUST_PROXY: '1' });
+  const from = async address =>
+    outcomeOf(await fetch(`${town.url}/api/health`, { headers: { 'x-forwarded-for': address } }));
+  expect(await outcomes(4, n => from(`2001:db8:0:1::${n}`))).toEqual({ 200: 3, '429 too_fast': 1 });
+  expect(await from('2001:db8:0:2::1')).toBe('200');
+  expect(await outcomes(4, n => from(`::ffff:192.0.2.${n}`))).toEqual({ 200: 4 });
+});
+
+test('a used-up budget is back after its minute', async () => {
+  const town = await openTown({ RATE_LIMIT_FACTOR: '0.005' });
+  const ada = await town.signIn();
+  const change = () => ada.outcome('updateMe', { body: {} });
+  for (let minute = 0; minute < 2; minute++) {
+    expect(await outcomes(7, change)).toEqual({ 200: 6, '429 too_fast': 1 });
+    await town.advance(MINUTE_MS);
+  }
 });
 
 test('guessing tokens counts against the address', async () => {
