@@ -21,7 +21,7 @@ export const emailAddress = z
   .regex(z.regexes.html5Email, refusal('email_invalid'))
   .regex(/@.+\..+/, refusal('email_invalid'));
 
-export const signInCode = z
+const signInCode = z
   .string(refusal('code_wrong'))
   .overwrite(code => code.replace(/[\s-]/g, ''))
   .regex(/^\d{6}$/, refusal('code_wrong'));

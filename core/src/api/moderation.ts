@@ -9,7 +9,6 @@ export const HIDING_KINDS = ['autoHide', 'hide', 'groupHide'] as const;
 export type HidingKind = (typeof HIDING_KINDS)[number];
 
 export const PLACE_ACTION_KINDS = ['approvePlace', 'rejectPlace', 'editPlace'] as const;
-export type PlaceActionKind = (typeof PLACE_ACTION_KINDS)[number];
 
 export const ACTION_KINDS = [...HIDING_KINDS, 'suspend', 'dismiss', ...PLACE_ACTION_KINDS] as const;
 export type ActionKind = (typeof ACTION_KINDS)[number];

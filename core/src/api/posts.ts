@@ -60,7 +60,7 @@ export type PostShelf = (typeof POST_SHELVES)[number];
 
 export const keywordsField = line(LIMITS.keywords, 'keywords_too_long');
 
-export const postFields = z.object({
+const postFields = z.object({
   title: line(LIMITS.title, 'title_length'),
   description: paragraph(LIMITS.description, 'description_length').optional(),
   category: z.enum(CATEGORIES).optional(),

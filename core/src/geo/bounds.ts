@@ -9,7 +9,7 @@ export interface Bounds {
 }
 
 /** A search of the map reaches this far from the middle of the view, which bounds its cost. */
-export const MAP_REACH_M = 60_000;
+const MAP_REACH_M = 60_000;
 
 const widthOf = ({ west, east }: Bounds): number => east - west + (west > east ? 360 : 0);
 

@@ -2,41 +2,61 @@ import { PHOTO_SIZES } from '@giveaway/core';
 import { copyTables } from '../db/copy';
 import type { Db } from '../db/database';
 import type { Context } from '../platform/context';
+import { keyedHashOf } from '../platform/keyed-hash';
+import { isoTime } from '../platform/records';
 import { signal } from '../platform/signal';
 import type { Tx } from '../platform/transaction';
 import { deleteAccount } from '../privacy/deletion';
 import { withArchive, type Progress } from './archive';
+import { deletedIn, deletionLogPath, logEntriesOf, readDeletionLog } from './deletion-log';
+import { deletedInBackupsBeside } from './other-backups';
 import { copyPhotos, photoKeysIn, photosIn } from './photos';
 
 /** Job, which tells a running server that its data was replaced. */
 export const backupRestored = signal<null>('backup.restored');
 
+export interface RestoreOptions {
+  overwrite: boolean;
+  withoutDeletionLog: boolean;
+}
+
 export interface Restored {
   madeAt: number;
   photos: number;
-  /** Undefined when there were no records that tell who has left since the backup. */
-  deletedAgain?: number;
+  deletedAgain: number;
+  /** Whether all deletions since the backup were known. */
+  knewDeletions: boolean;
 }
 
 export async function holdsAccounts(db: Db): Promise<boolean> {
   return (await db.selectFrom('users').select('id').limit(1).execute()).length > 0;
 }
 
-/** Replaces the records, but takes back no deletion and no sign-out. Returns who has left since. */
+/** Whether the server still holds this town, or the log is its own and not older than the backup. */
+async function knowsDeletions(ctx: Context, archive: Db, logged: Set<string>): Promise<boolean> {
+  const entries = await logEntriesOf(archive);
+  return (
+    entries[0] === (await logEntriesOf(ctx.db))[0] || entries.every(entry => logged.has(entry))
+  );
+}
+
+/** Replaces the records, but takes back no deletion and no sign-out. Counts who has left since. */
 async function replaceRecords(
   ctx: Context,
   tx: Tx,
   archive: Db,
+  deletedElsewhere: string[],
   progress: Progress,
-): Promise<string[] | undefined> {
-  const accounts = await tx.db.selectFrom('users').select(['id', 'status']).execute();
+): Promise<number> {
+  const deleted = new Set([...deletedElsewhere, ...(await deletedIn(tx.db))]);
+  const accounts = await tx.db.selectFrom('users').select('id').execute();
   const sessions = await tx.db.selectFrom('sessions').select('tokenHash').execute();
   await copyTables({ db: archive, engine: 'sqlite' }, tx, rows => progress('Records', rows));
 
-  const statusOf = new Map(accounts.map(account => [account.id, account.status]));
+  const known = new Set(accounts.map(account => account.id));
   const stillOpen = new Set(sessions.map(session => session.tokenHash));
   for (const { userId, tokenHash } of await archive.selectFrom('sessions').selectAll().execute()) {
-    if (!statusOf.has(userId) || stillOpen.has(tokenHash)) continue;
+    if (!known.has(userId) || stillOpen.has(tokenHash)) continue;
     await tx.db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
   }
 
@@ -45,17 +65,18 @@ async function replaceRecords(
     .select('id')
     .where('status', '!=', 'deleted')
     .execute();
-  const known = restored.map(account => account.id).filter(id => statusOf.has(id));
-  const deletedSince = known.filter(id => statusOf.get(id) === 'deleted');
-  for (const id of deletedSince) await deleteAccount(ctx, tx, id);
+  const deletedSince = restored.filter(account => deleted.has(account.id));
+  // Someone who rejoins is recognised by a hash with the backup's secret, not an empty server's.
+  const town = { ...ctx, keyedHash: await keyedHashOf(archive) };
+  for (const { id } of deletedSince) await deleteAccount(town, tx, id);
   await tx.enqueue(backupRestored, null);
-  return known.length > 0 ? deletedSince : undefined;
+  return deletedSince.length;
 }
 
 export async function restoreBackup(
   ctx: Context,
   file: string,
-  overwrite: boolean,
+  { overwrite, withoutDeletionLog }: RestoreOptions,
   progress: Progress,
 ): Promise<Restored> {
   if (!overwrite && (await holdsAccounts(ctx.db))) {
@@ -64,15 +85,26 @@ export async function restoreBackup(
     );
   }
   return withArchive(file, ctx.settings.DATA_DIR, async (archive, madeAt) => {
+    const logged = await readDeletionLog(ctx.settings);
+    const knewDeletions = await knowsDeletions(ctx, archive.db, logged);
+    if (!knewDeletions && !withoutDeletionLog) {
+      throw new Error(
+        `Accounts deleted after ${isoTime(madeAt)} would come back, since this town's current deletion log is not at ${deletionLogPath(ctx.settings)}. Copy it there from the old server. If it is lost, add --without-deletion-log. Nothing was changed.`,
+      );
+    }
+    const deleted = [...logged, ...(await deletedInBackupsBeside(file))];
+
     // Photos first and the records in one transaction, so that an interruption breaks nothing.
     const keys = await photoKeysIn(archive.db);
     const photos = await copyPhotos(keys, photosIn(archive), ctx.photos, progress);
     const leftOver = new Set(await photoKeysIn(ctx.db));
-    const deletedSince = await ctx.transact(tx => replaceRecords(ctx, tx, archive.db, progress));
+    const deletedAgain = await ctx.transact(tx =>
+      replaceRecords(ctx, tx, archive.db, deleted, progress),
+    );
 
     for (const key of keys) leftOver.delete(key);
     for (const key of leftOver)
       await Promise.all(PHOTO_SIZES.map(size => ctx.photos.remove(key, size)));
-    return { madeAt, photos, deletedAgain: deletedSince?.length };
+    return { madeAt, photos, deletedAgain, knewDeletions };
   });
 }

@@ -2,7 +2,7 @@ import type { Command } from 'commander';
 import type { Progress } from '../backup/archive';
 import { createBackup } from '../backup/create';
 import { moveToPostgres } from '../backup/move';
-import { restoreBackup, type Restored } from '../backup/restore';
+import { restoreBackup, type Restored, type RestoreOptions } from '../backup/restore';
 import { createFastify } from '../http/fastify';
 import { isoTime } from '../platform/records';
 import { plugInFeatures } from '../server';
@@ -19,12 +19,17 @@ function printedProgress(): Progress {
   };
 }
 
-function describe({ madeAt, photos, deletedAgain }: Restored): string {
-  const deletions =
-    deletedAgain === undefined
-      ? 'This server has no record of what happened after it: accounts deleted since then are back. Ask their owners to delete them again.'
-      : `Accounts deleted since then stay deleted: ${deletedAgain}.`;
-  return `Restored the backup of ${isoTime(madeAt)}. Photos: ${photos}.\n${deletions}`;
+function describe({ madeAt, photos, deletedAgain, knewDeletions }: Restored): string {
+  const lines = [
+    `Restored the backup of ${isoTime(madeAt)}. Photos: ${photos}.`,
+    `Accounts deleted since then stay deleted: ${deletedAgain}.`,
+  ];
+  if (!knewDeletions) {
+    lines.push(
+      'Accounts deleted after the newest backup in that folder are back. Tell your town, and remove them with "giveaway account delete".',
+    );
+  }
+  return lines.join('\n');
 }
 
 export function addDataCommands(program: Command): void {
@@ -42,13 +47,14 @@ export function addDataCommands(program: Command): void {
     .command('restore <file>')
     .description('bring database and photos back from a backup')
     .option('--overwrite', 'replace the data that this server holds', false)
-    .action((file: string, { overwrite }: { overwrite: boolean }) =>
+    .option('--without-deletion-log', 'go on although deleted accounts may come back', false)
+    .action((file: string, options: RestoreOptions) =>
       withContext(async ctx => {
         // Every feature has a part in deleting an account again.
         const fastify = await createFastify(ctx);
         await plugInFeatures(ctx, fastify);
         await fastify.close();
-        console.log(describe(await restoreBackup(ctx, file, overwrite, printedProgress())));
+        console.log(describe(await restoreBackup(ctx, file, options, printedProgress())));
       }),
     );
 

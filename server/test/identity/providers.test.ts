@@ -3,6 +3,7 @@ import { generateKeyPair, type CryptoKey } from 'jose';
 import { expect, onTestFinished, test } from 'vitest';
 import { Client, openTown } from '../support';
 import { openIdentityProvider } from '../support/identity-provider';
+import { tablesHolding } from '../trust/support';
 
 async function withProviders(env = {}) {
   const standIn = await openIdentityProvider();
@@ -65,11 +66,28 @@ test('a provider without a client id is off', async () => {
   expect(await outcome(await proof('google'))).toBe('404 provider_off');
 });
 
-test('Apple’s name is kept, and its token is revoked on deletion', async () => {
-  const { town, standIn, proof, signIn } = await withProviders();
-  const { token, user } = await signIn(await proof('apple', { email_verified: true }));
+test('Apple’s name is kept', async () => {
+  const { proof, signIn } = await withProviders();
+  const { user } = await signIn(await proof('apple', { email_verified: true }));
   expect(user.displayName).toBe('Ann');
+});
+
+test('deletion erases both identities and revokes Apple’s token, also after an outage', async () => {
+  const { town, standIn, proof, signIn } = await withProviders({ LOG_LEVEL: 'silent' });
+  const claims = { sub: 'quokka-subject', email: 'quokka@gmail.com' };
+  const { token, user } = await signIn(await proof('apple', claims));
+  expect((await signIn(await proof('google', claims))).user.id).toBe(user.id);
+  const traces = async () => (await tablesHolding(town.ctx, /quokka|refresh-code/)).sort();
+  expect(await traces()).toEqual(['identities', 'users']);
+
+  standIn.outage.isOn = true;
   await new Client(town, token).call('deleteMe');
   await town.settle();
-  expect(standIn.revoked).toEqual(['refresh-code']);
+  expect([standIn.revoked, await traces()]).toEqual([[], ['jobs']]);
+  standIn.outage.isOn = false;
+  await town.advance(MINUTE_MS);
+  expect([standIn.revoked, await traces()]).toEqual([['refresh-code'], []]);
+
+  const { user: again } = await signIn(await proof('google', claims));
+  expect(again.id).not.toBe(user.id);
 });

@@ -22,7 +22,10 @@ const BERLIN = { south: 52.4, west: 13.2, north: 52.6, east: 13.6 };
 
 async function restoredTown() {
   const env = { ...(await emptyDatabase()), DATA_DIR: await scratchFolder() };
-  const result = await runCommand(['restore', await releasedBackup()], env);
+  const result = await runCommand(
+    ['restore', '--without-deletion-log', await releasedBackup()],
+    env,
+  );
   expect(result).toMatchObject({ code: 0, stderr: '' });
   return env;
 }
