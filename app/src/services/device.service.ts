@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
-import { Appearance, BackHandler } from 'react-native';
+import { Appearance } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import Config from 'react-native-config';
 import type { Settings } from '../stores/settings.store';
@@ -23,15 +23,6 @@ export function applyAppearance(theme: Settings['theme'], _language: string): vo
 
 export function hideSplash(): void {
   void BootSplash.hide({ fade: true });
-}
-
-/** Takes over Android's back button until the returned function is called. */
-export function onHardwareBack(goBack: () => void): () => void {
-  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-    goBack();
-    return true;
-  });
-  return () => subscription.remove();
 }
 
 export function recoverFromCrash(drawAgain: () => void): void {

@@ -19,11 +19,6 @@ export function applyAppearance(theme: Settings['theme'], language: string): voi
 /** A page has no splash screen. */
 export function hideSplash(): void {}
 
-/** The browser's back button belongs to its history. */
-export function onHardwareBack(_goBack: () => void): () => void {
-  return () => {};
-}
-
 /** A browser remembers that a script failed to load, so only a fresh page can try again. */
 export function recoverFromCrash(_drawAgain: () => void): void {
   window.location.reload();

@@ -1,20 +1,21 @@
 import type { Me } from '@giveaway/core';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { useSteps } from '../../libs/hooks/useSteps';
 import { useMe } from '../../stores/session.store';
 import { HomeStep } from './HomeStep';
 import { NameStep } from './NameStep';
 import { SafetyStep } from './SafetyStep';
 
-type Step = 'name' | 'home' | 'safety';
+const STEPS = ['name', 'home', 'safety'] as const;
 
 /** Each step is saved on the server, so an interrupted setup goes on where it stopped. */
-function firstOpenStep(me: Me): Step {
+function firstOpenStep(me: Me): (typeof STEPS)[number] {
   if (!me.displayName) return 'name';
   return me.homeLat === null ? 'home' : 'safety';
 }
 
 export default function SetupScreen(): ReactElement {
-  const [step, setStep] = useState(firstOpenStep(useMe()));
+  const [step, setStep] = useSteps(STEPS, firstOpenStep(useMe()));
   if (step === 'name') return <NameStep onDone={() => setStep('home')} />;
   if (step === 'home')
     return <HomeStep onBack={() => setStep('name')} onDone={() => setStep('safety')} />;

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton, InlineError, Row, Screen, StepHeading } from '../../components';
-import { useHardwareBack } from '../../libs/hooks/useHardwareBack';
+import { useIsCramped } from '../../libs/hooks/useIsCramped';
 import { useSignOut } from '../../libs/hooks/useSignOut';
 import { useT } from '../../libs/i18n';
 import { makeStyles, radius } from '../../libs/theme';
@@ -16,7 +16,7 @@ interface SetupStepProps {
   onContinue: () => void;
   busy: boolean;
   error: unknown;
-  /** Pinned above the button. */
+  /** Pinned above the button, where that leaves room to read. */
   consent?: ReactNode;
   children: ReactNode;
 }
@@ -25,8 +25,8 @@ export function SetupStep(props: SetupStepProps): ReactElement {
   const { step, title, intro, onBack, onContinue, busy, error, consent, children } = props;
   const t = useT();
   const styles = useStyles();
+  const cramped = useIsCramped();
   const signOut = useSignOut();
-  useHardwareBack(onBack);
   return (
     <Screen
       scroll
@@ -38,7 +38,7 @@ export function SetupStep(props: SetupStepProps): ReactElement {
       }
       footer={
         <>
-          {consent}
+          {!cramped && consent}
           <InlineError error={error ?? signOut.error} />
           <Button
             label={t(step === STEPS.length ? 'account.setup.finish' : 'common.continue')}
@@ -55,6 +55,7 @@ export function SetupStep(props: SetupStepProps): ReactElement {
       </Row>
       <StepHeading title={title} intro={intro} />
       {children}
+      {cramped && consent}
     </Screen>
   );
 }

@@ -1,7 +1,6 @@
 import { LIMITS } from '@giveaway/core';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Button, Column, InlineError, Screen, StepHeading, Text, toast } from '../../components';
-import { useHardwareBack } from '../../libs/hooks/useHardwareBack';
 import { useLanguage, useT } from '../../libs/i18n';
 import { hasCode, useApiMutation } from '../../services/api';
 import { startSession } from '../../services/session.service';
@@ -26,7 +25,6 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
   const locale = useLanguage();
   const [code, setCode] = useState('');
   const [seconds, restartCountdown] = useResendCountdown();
-  useHardwareBack(onBack);
 
   const verify = useApiMutation('verifyCode', {
     invalidates: [],

@@ -2,7 +2,6 @@ import { routes } from '@giveaway/core';
 import type { ReactElement } from 'react';
 import { Button, InlineError, Screen, StepHeading, TextField } from '../../components';
 import { useForm } from '../../libs/hooks/useForm';
-import { useHardwareBack } from '../../libs/hooks/useHardwareBack';
 import { useLanguage, useT } from '../../libs/i18n';
 import { api } from '../../services/api';
 
@@ -16,7 +15,6 @@ export function EmailStep({ initial, onSent, onBack }: EmailStepProps): ReactEle
   const t = useT();
   const locale = useLanguage();
   const form = useForm(routes.requestCode.body, { email: initial });
-  useHardwareBack(onBack);
 
   const send = form.submit(async ({ email }) => {
     await api('requestCode', { body: { email, locale } });

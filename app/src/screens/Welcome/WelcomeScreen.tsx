@@ -1,10 +1,13 @@
 import { useState, type ReactElement } from 'react';
+import { useSteps } from '../../libs/hooks/useSteps';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 import { Landing } from './Landing';
 
+const STEPS = ['landing', 'email', 'code'] as const;
+
 export default function WelcomeScreen(): ReactElement {
-  const [step, setStep] = useState<'landing' | 'email' | 'code'>('landing');
+  const [step, setStep] = useSteps(STEPS, 'landing');
   const [email, setEmail] = useState('');
 
   function awaitCode(address: string): void {

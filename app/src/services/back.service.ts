@@ -1,0 +1,10 @@
+import { BackHandler } from 'react-native';
+
+/** Until the result is called, Android's back button leads from step `index` to the one before. */
+export function followBackButton(index: number, goTo: (index: number) => void): () => void {
+  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+    if (index > 0) goTo(index - 1);
+    return index > 0;
+  });
+  return () => subscription.remove();
+}
