@@ -1,11 +1,17 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 import { useSettings } from '../../stores/settings.store';
 import { palettes, type Colors, type Scheme } from './tokens';
 
 export * from './tokens';
 
+// Read once for all. With useColorScheme, a part that is drawn while the system switches misses the
+// change in a browser, and is left with light text on a light page.
+const useSystem = create(() => ({ scheme: Appearance.getColorScheme() }));
+Appearance.addChangeListener(({ colorScheme }) => useSystem.setState({ scheme: colorScheme }));
+
 export function useScheme(): Scheme {
-  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const system = useSystem(({ scheme }) => (scheme === 'dark' ? 'dark' : 'light'));
   const chosen = useSettings(settings => settings.theme);
   return chosen === 'system' ? system : chosen;
 }
