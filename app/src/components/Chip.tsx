@@ -63,7 +63,12 @@ export function ChipRow({ children, label, scroll }: ChipRowProps): ReactElement
 }
 
 const useStyles = makeStyles(colors => ({
-  target: { minHeight: size.touch, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: size.touch,
+    maxWidth: '100%',
+    paddingVertical: space.xs,
+    justifyContent: 'center',
+  },
   chip: {
     minHeight: 36,
     paddingHorizontal: space.md,

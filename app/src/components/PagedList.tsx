@@ -85,7 +85,7 @@ export function PagedList<Item extends object>(props: PagedListProps<Item>): Rea
 const styles = StyleSheet.create({
   list: { ...readable, flex: 1 },
   grid: { ...readable, flex: 1, maxWidth: size.wide },
-  content: { paddingHorizontal: space.sm, paddingTop: space.xs, paddingBottom: 72 },
+  content: { paddingHorizontal: space.sm, paddingTop: space.xs, paddingBottom: 112 },
   row: { paddingHorizontal: space.sm, paddingVertical: 6 },
   edge: { padding: space.sm, gap: space.md },
 });

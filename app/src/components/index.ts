@@ -13,7 +13,7 @@ export { IconDisc } from './IconDisc';
 export { InlineError } from './InlineError';
 export { PagedList } from './PagedList';
 export { Photo } from './Photo';
-export { PostCard } from './PostCard';
+export { ShowMore } from './ShowMore';
 export { PostGrid } from './PostGrid';
 export { categoryIcons, typeIcons } from './postIcons';
 export { PostThumb } from './PostThumb';

@@ -5,6 +5,7 @@ import { CountBadge, Icon, Text, Touchable, type IconName } from '../components'
 import { useT } from '../libs/i18n';
 import { makeStyles, readable, size } from '../libs/theme';
 import { useUnreadChats } from '../screens/Chats/useUnreadChats';
+import { useMe } from '../stores/session.store';
 import type { TabParams } from './types';
 
 const icons: Record<keyof TabParams, [resting: IconName, active: IconName]> = {
@@ -19,12 +20,14 @@ const icons: Record<keyof TabParams, [resting: IconName, active: IconName]> = {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const t = useT();
   const styles = useStyles();
+  const { role } = useMe();
   const unreadChats = useUnreadChats();
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabParams;
+          if (name === 'Moderation' && role !== 'moderator') return null;
           const active = index === state.index;
           const color = active ? 'title' : 'muted';
           const label = t(`common.tabs.${name}`);

@@ -1,7 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import Home from '../screens/Home/HomeScreen';
-import { useMe } from '../stores/session.store';
 import { lazyScreen } from './lazyScreen';
 import { TabBar } from './TabBar';
 import type { TabParams } from './types';
@@ -15,7 +14,6 @@ const Profile = lazyScreen(() => import('../screens/Profile/ProfileScreen'));
 const Moderation = lazyScreen(() => import('../screens/Moderation/ModerationScreen'));
 
 export function TabNavigator(): ReactElement {
-  const { role } = useMe();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
       <Tab.Screen name="Home" component={Home} />
@@ -23,7 +21,8 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen name="Chats" component={Chats} />
       <Tab.Screen name="Groups" component={Groups} />
       <Tab.Screen name="Profile" component={Profile} />
-      {role === 'moderator' && <Tab.Screen name="Moderation" component={Moderation} />}
+      {/* Always here, so that a link finds it while the device still remembers an older role. */}
+      <Tab.Screen name="Moderation" component={Moderation} />
     </Tab.Navigator>
   );
 }

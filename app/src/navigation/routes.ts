@@ -3,8 +3,6 @@ import { groupsRoutes, type GroupsParams } from '../screens/Groups/routes';
 import { handoverRoutes, type HandoverParams } from '../screens/Handover/routes';
 import { inboxRoutes, type InboxParams } from '../screens/Inbox/routes';
 import { loansRoutes, type LoansParams } from '../screens/Loans/routes';
-import { mapRoutes, type MapParams } from '../screens/Map/routes';
-import { moderationRoutes, type ModerationParams } from '../screens/Moderation/routes';
 import { myPostsRoutes, type MyPostsParams } from '../screens/MyPosts/routes';
 import { placesRoutes, type PlacesParams } from '../screens/Places/routes';
 import { postDetailRoutes, type PostDetailParams } from '../screens/PostDetail/routes';
@@ -26,10 +24,8 @@ export type FeatureParams = PostingParams &
   SwapsParams &
   LoansParams &
   GroupsParams &
-  MapParams &
   PlacesParams &
   SafetyParams &
-  ModerationParams &
   SettingsParams;
 
 export const featureRoutes = {
@@ -44,9 +40,7 @@ export const featureRoutes = {
   ...swapsRoutes,
   ...loansRoutes,
   ...groupsRoutes,
-  ...mapRoutes,
   ...placesRoutes,
   ...safetyRoutes,
-  ...moderationRoutes,
   ...settingsRoutes,
 };

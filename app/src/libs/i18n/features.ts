@@ -13,7 +13,6 @@ import { photos } from './photos';
 import { places } from './places';
 import { post } from './post';
 import { posting } from './posting';
-import { profile } from './profile';
 import { safety } from './safety';
 import { settings } from './settings';
 import { swaps } from './swaps';
@@ -28,7 +27,6 @@ export const features = {
   myPosts,
   chat,
   handover,
-  profile,
   notifications,
   wanted,
   swaps,

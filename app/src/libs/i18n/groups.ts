@@ -61,7 +61,7 @@ export const groups = defineTexts(
   },
   {
     group: 'Gruppe',
-    search: 'Gruppe nach Namen suchen',
+    search: 'Gruppe suchen',
     create: 'Gruppe gründen',
     empty: 'Du bist noch in keiner Gruppe',
     emptyHint:

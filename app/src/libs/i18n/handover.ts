@@ -33,7 +33,6 @@ export const handover = defineTexts(
       effect: 'Everyone else who wrote is told for you.',
       nobodyWrote: 'Nobody has written about this post.',
       missing: 'Choose one first',
-      more: 'Show more people',
     },
     elsewhere: {
       offer: 'Gone elsewhere',
@@ -167,7 +166,6 @@ export const handover = defineTexts(
       effect: 'Alle anderen, die geschrieben haben, bekommen automatisch Bescheid.',
       nobodyWrote: 'Zu diesem Beitrag hat niemand geschrieben.',
       missing: 'Triff zuerst eine Auswahl',
-      more: 'Weitere Personen zeigen',
     },
     elsewhere: {
       offer: 'Anderweitig vergeben',

@@ -3,6 +3,7 @@ import { defineTexts } from './define';
 export const moderation = defineTexts(
   {
     tabs: { reports: 'Reports', places: 'Places', log: 'Log' },
+    onlyModerators: 'This page is for moderators',
     noReports: 'No open reports',
     noReportsHint: 'New reports appear here, the oldest first.',
     noActions: 'Nothing has been decided yet',
@@ -41,6 +42,7 @@ export const moderation = defineTexts(
   },
   {
     tabs: { reports: 'Meldungen', places: 'Orte', log: 'Protokoll' },
+    onlyModerators: 'Diese Seite ist für die Moderation',
     noReports: 'Keine offenen Meldungen',
     noReportsHint: 'Neue Meldungen erscheinen hier, die älteste zuerst.',
     noActions: 'Noch keine Entscheidungen',

@@ -20,9 +20,7 @@ export const swaps = defineTexts(
     accept: 'Accept',
     decline: 'Decline',
     withdraw: 'Withdraw',
-    deletedUser: 'Deleted user',
     chat: 'Open chat',
-    more: 'Show more',
   },
   {
     wants: 'Im Tausch gesucht',
@@ -43,8 +41,6 @@ export const swaps = defineTexts(
     accept: 'Annehmen',
     decline: 'Ablehnen',
     withdraw: 'Zurückziehen',
-    deletedUser: 'Gelöschte Person',
     chat: 'Chat öffnen',
-    more: 'Mehr zeigen',
   },
 );

@@ -4,6 +4,7 @@ export const wanted = defineTexts(
   {
     ask: 'Ask for something',
     entry: 'Need something? Ask',
+    entryShort: 'Ask',
     create: {
       title: 'Ask your neighbours',
       what: 'What are you looking for?',
@@ -97,6 +98,7 @@ export const wanted = defineTexts(
   {
     ask: 'Gesuch aufgeben',
     entry: 'Gesuch aufgeben',
+    entryShort: 'Gesuch',
     create: {
       title: 'Frag deine Nachbarn',
       what: 'Was suchst du?',

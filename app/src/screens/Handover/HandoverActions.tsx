@@ -73,7 +73,9 @@ function OwnerActions({ post, handover }: ActionsProps): ReactElement {
     onPress: () => setFinishing(true),
   };
   const replies = (replyCount > 0 || isReserved) && {
-    label: t('handover.replies.open', { count: replyCount }),
+    label: handover
+      ? t('handover.replies.open', { count: replyCount })
+      : t('handover.replies.title'),
     onPress: () => navigate('Replies', { postId: post.id }),
   };
   const chat = !!conversationId && {

@@ -1,6 +1,15 @@
 import type { Post } from '@giveaway/core';
 import { useState, type ReactElement } from 'react';
-import { Button, ChoiceRow, Column, InlineError, Loading, Sheet, Text } from '../../components';
+import {
+  Button,
+  ChoiceRow,
+  Column,
+  InlineError,
+  Loading,
+  Sheet,
+  ShowMore,
+  Text,
+} from '../../components';
 import { useT } from '../../libs/i18n';
 import { useApiList } from '../../services/api';
 import { finishLabel, useFinish, useHandover } from './useHandover';
@@ -70,16 +79,7 @@ function WhoGotIt({ post, onClose, suggestedId }: HandoverSheetProps): ReactElem
         />
       </Column>
       {replies.isPending && <Loading />}
-      <InlineError error={replies.error} />
-      {replies.hasNextPage && (
-        <Button
-          small
-          variant="text"
-          label={t('handover.who.more')}
-          busy={replies.isFetchingNextPage}
-          onPress={replies.loadMore}
-        />
-      )}
+      <ShowMore list={replies} />
     </Sheet>
   );
 }

@@ -26,9 +26,8 @@ export function PersonSafetyRows({
   }
 
   async function block(): Promise<void> {
-    if (!(await blockPerson(person))) return;
     onChosen();
-    onBlocked?.();
+    if (await blockPerson(person)) onBlocked?.();
   }
 
   return (

@@ -1,19 +1,21 @@
 import { useState, type ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { Column, FloatingButton, PostGrid, Screen, SearchField } from '../../components';
+import { Column, FloatingButton, PostGrid, Screen } from '../../components';
 import { Logo } from '../../components/Logo';
 import { useDebounced } from '../../libs/hooks/useDebounced';
 import { useT } from '../../libs/i18n';
 import { space } from '../../libs/theme';
 import { useApiList } from '../../services/api';
 import { InboxButton } from '../Inbox/InboxButton';
+import { GalleryButton } from '../Posting/GalleryButton';
 import { OutboxBanner } from '../Posting/OutboxBanner';
 import { SaveSearchButton } from '../Wanted/SaveSearchButton';
 import { WantedEntry } from '../Wanted/WantedEntry';
 import { EmptyFeed } from './EmptyFeed';
-import { FilterChips, type Filters } from './FilterChips';
+import type { Filters } from './FilterChips';
 import { LooseMatches } from './LooseMatches';
+import { SearchAndFilters } from './SearchAndFilters';
 
 export default function HomeScreen(): ReactElement {
   const t = useT();
@@ -24,6 +26,8 @@ export default function HomeScreen(): ReactElement {
   const query = { ...filters, q: keywords || undefined };
   const feed = useApiList('feed', { query }, { keepPrevious: true });
   const reachedEnd = !feed.isPending && !feed.hasNextPage && !feed.error;
+  // An empty search has a button of its own, which the floating ones would cover.
+  const foundNothing = keywords !== '' && feed.items.length === 0;
 
   return (
     <Screen
@@ -39,8 +43,12 @@ export default function HomeScreen(): ReactElement {
         list={feed}
         header={
           <Column gap="sm">
-            <SearchField label={t('home.search')} value={typed} onChangeText={setTyped} />
-            <FilterChips value={filters} onChange={setFilters} />
+            <SearchAndFilters
+              typed={typed}
+              onType={setTyped}
+              filters={filters}
+              onFilter={setFilters}
+            />
             {keywords || filters.category ? (
               <SaveSearchButton keywords={keywords} {...filters} />
             ) : (
@@ -60,7 +68,15 @@ export default function HomeScreen(): ReactElement {
           keywords !== '' && reachedEnd && <LooseMatches keywords={keywords} filters={filters} />
         }
       />
-      <FloatingButton label={t('home.newPost')} onPress={() => navigation.navigate('CreatePost')} />
+      {!foundNothing && (
+        <>
+          <GalleryButton />
+          <FloatingButton
+            label={t('home.newPost')}
+            onPress={() => navigation.navigate('CreatePost')}
+          />
+        </>
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, InlineError, Section, Text } from '../../components';
+import { InlineError, Section, ShowMore, Text } from '../../components';
 import { renderGridCard, useGridColumns } from '../../components/PostGrid';
 import { useT } from '../../libs/i18n';
 import { space } from '../../libs/theme';
@@ -28,15 +28,7 @@ export function LooseMatches({
           </View>
         ))}
       </View>
-      <InlineError error={loose.error} />
-      {loose.hasNextPage && (
-        <Button
-          variant="outline"
-          label={t('home.more')}
-          busy={loose.isFetchingNextPage}
-          onPress={loose.loadMore}
-        />
-      )}
+      <ShowMore list={loose} />
     </Section>
   );
 }

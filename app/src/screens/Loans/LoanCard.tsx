@@ -5,6 +5,7 @@ import { formatDate } from '../../libs/format';
 import { useT } from '../../libs/i18n';
 import { useApiMutation, useApiQuery } from '../../services/api';
 import { useMe } from '../../stores/session.store';
+import { nameOf } from '../Safety/blocking';
 import { DealCard } from '../Swaps/DealCard';
 
 interface LoanStepsProps {
@@ -19,7 +20,7 @@ export function LoanSteps({ loan, outsideChat }: LoanStepsProps): ReactElement {
   const stage = loan.status === 'requested' && loan.acceptedAt ? 'accepted' : loan.status;
   const toAnswer = lender && stage === 'requested';
   const toStart = lender && stage === 'accepted';
-  const name = borrower.deleted ? t('swaps.deletedUser') : borrower.displayName;
+  const name = nameOf(borrower);
   return (
     <DealCard
       id={id}

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { Screen, Tabs } from '../../components';
+import { EmptyState, Screen, Tabs } from '../../components';
 import { useT } from '../../libs/i18n';
+import { useMe } from '../../stores/session.store';
 import { SuggestedPlaces } from '../Places/SuggestedPlaces';
 import { ActionLog } from './ActionLog';
 import { ReportQueue } from './ReportQueue';
@@ -12,6 +13,13 @@ export default function ModerationScreen(): ReactElement {
   const t = useT();
   const [tab, setTab] = useState<keyof typeof lists>('reports');
   const List = lists[tab];
+  if (useMe().role !== 'moderator') {
+    return (
+      <Screen title={t('common.tabs.Moderation')}>
+        <EmptyState icon="shield-outline" title={t('moderation.onlyModerators')} />
+      </Screen>
+    );
+  }
   return (
     <Screen title={t('common.tabs.Moderation')}>
       <Tabs

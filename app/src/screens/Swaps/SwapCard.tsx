@@ -5,6 +5,7 @@ import { PostThumb, QueryView, Row, Text, Touchable } from '../../components';
 import { useT } from '../../libs/i18n';
 import { useApiMutation, useApiQuery } from '../../services/api';
 import { useMe } from '../../stores/session.store';
+import { nameOf } from '../Safety/blocking';
 import { DealCard } from './DealCard';
 
 function Offer({ offeredPost, offeredText }: SwapProposal): ReactElement {
@@ -35,7 +36,7 @@ export function Proposal({ proposal, outsideChat }: ProposalProps): ReactElement
   const { id, status, proposer } = proposal;
   const mine = proposer.id === useMe().id;
   const toAnswer = !mine && status === 'pending';
-  const name = proposer.deleted ? t('swaps.deletedUser') : proposer.displayName;
+  const name = nameOf(proposer);
   return (
     <DealCard
       id={id}

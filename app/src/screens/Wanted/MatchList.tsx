@@ -1,13 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import {
-  Button,
-  Column,
-  EmptyState,
-  InlineError,
-  PagedList,
-  Section,
-  Text,
-} from '../../components';
+import { Column, EmptyState, PagedList, Section, ShowMore, Text } from '../../components';
 import { useIsLooking } from '../../libs/hooks/useIsLooking';
 import { useT } from '../../libs/i18n';
 import { space } from '../../libs/theme';
@@ -55,15 +47,7 @@ export function MatchList({ alertId }: { alertId?: string }): ReactElement {
             {loose.items.map(match => (
               <MatchCard key={match.post.id} match={match} />
             ))}
-            {loose.isFetchNextPageError && <InlineError error={loose.error} />}
-            {loose.hasNextPage && (
-              <Button
-                variant="outline"
-                label={t('home.more')}
-                busy={loose.isFetchingNextPage}
-                onPress={loose.loadMore}
-              />
-            )}
+            <ShowMore list={loose} />
           </Column>
         )
       }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { CountBadge, Icon, Text, Touchable } from '../../components';
 import { useT } from '../../libs/i18n';
 import { makeStyles, radius, size, space } from '../../libs/theme';
@@ -12,16 +12,18 @@ export function WantedEntry(): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const count = useInbox()?.items.filter(item => item.kind === 'alert' && !item.seen).length ?? 0;
+  const largeText = useWindowDimensions().fontScale > 1.3;
   const label = t('wanted.matches.title');
   return (
     <View style={styles.bar}>
       <Touchable
+        aria-label={t('wanted.entry')}
         onPress={() => navigation.navigate('CreateWanted')}
         style={[styles.part, styles.ask]}
       >
         <Icon name="bullhorn-outline" size={20} color="accent" />
         <Text variant="cardTitle" style={styles.ask}>
-          {t('wanted.entry')}
+          {t(largeText ? 'wanted.entryShort' : 'wanted.entry')}
         </Text>
       </Touchable>
       <Touchable

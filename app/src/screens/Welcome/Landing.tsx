@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner, Button, Column, Row, Screen, Text } from '../../components';
 import { Logo } from '../../components/Logo';
+import { useIsCramped } from '../../libs/hooks/useIsCramped';
 import { useT } from '../../libs/i18n';
 import { makeStyles, radius, space } from '../../libs/theme';
 import { errorText } from '../../services/api';
@@ -18,6 +19,7 @@ export function Landing({ onEmail }: { onEmail: () => void }): ReactElement {
   const t = useT();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const cramped = useIsCramped();
   const endedBy = useSession(session => session.endedBy);
   return (
     <Screen>
@@ -26,7 +28,7 @@ export function Landing({ onEmail }: { onEmail: () => void }): ReactElement {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.page}
       >
-        <View style={styles.hero}>
+        <View style={[styles.hero, { minHeight: cramped ? 140 : 260 }]}>
           <StreetScene />
           <Row gap="md" style={[styles.brand, { marginTop: insets.top }]}>
             <Logo size={40} />
@@ -37,7 +39,9 @@ export function Landing({ onEmail }: { onEmail: () => void }): ReactElement {
         </View>
         <View style={styles.panel}>
           <Column gap="md" style={styles.content}>
-            <Text variant="display">{t('account.headline')}</Text>
+            <Text variant="display" maxFontSizeMultiplier={1.4}>
+              {t('account.headline')}
+            </Text>
             <Text color="muted" style={styles.pitch}>
               {t('account.pitch')}
             </Text>
@@ -68,7 +72,7 @@ export function Landing({ onEmail }: { onEmail: () => void }): ReactElement {
 
 const useStyles = makeStyles(colors => ({
   page: { flexGrow: 1 },
-  hero: { flexGrow: 1, minHeight: 260, overflow: 'hidden', backgroundColor: colors.soft },
+  hero: { flexGrow: 1, overflow: 'hidden', backgroundColor: colors.soft },
   brand: { padding: space.xl },
   panel: {
     marginTop: -radius.sheet,

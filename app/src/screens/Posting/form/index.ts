@@ -6,6 +6,5 @@ export { PlaceRow } from './PlaceRow';
 export { PostFields } from './PostFields';
 export { PriceReminder } from './PriceReminder';
 export { TypeChips } from './TypeChips';
-export { useDraftForm, type PostForm } from './useDraftForm';
-export { categoryOf } from './values';
+export { useDraftForm } from './useDraftForm';
 export { WithDraft } from './WithDraft';

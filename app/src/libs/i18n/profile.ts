@@ -1,3 +1,0 @@
-import { defineTexts } from './define';
-
-export const profile = defineTexts({}, {});
