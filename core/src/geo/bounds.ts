@@ -1,4 +1,4 @@
-import { EARTH_RADIUS_M, RADIANS_PER_DEGREE, wrapLongitude, type Point } from './distance';
+import { reachInDegrees, wrapLongitude, type Point } from './distance';
 
 /** A box on the map. It crosses ±180° where `west` is greater than `east`. */
 export interface Bounds {
@@ -36,9 +36,10 @@ export function boundsAt(centre: Point, height: number, width: number): Bounds {
   };
 }
 
+/** The smallest box that holds the circle. */
 export function boundsAround(centre: Point, metres: number): Bounds {
-  const height = (2 * metres) / EARTH_RADIUS_M / RADIANS_PER_DEGREE;
-  return boundsAt(centre, height, height / Math.cos(centre.lat * RADIANS_PER_DEGREE));
+  const { north, east } = reachInDegrees(centre, metres);
+  return boundsAt(centre, 2 * north, 2 * east);
 }
 
 /** The part of a view that is searched: all of it, or its middle. */

@@ -17,6 +17,15 @@ export function metresBetween(from: Point, to: Point): number {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(north ** 2 + shrink * east ** 2)));
 }
 
+/** How many degrees a circle reaches to the north and to the east of its centre. */
+export function reachInDegrees(centre: Point, metres: number): { north: number; east: number } {
+  const arc = metres / EARTH_RADIUS_M;
+  const north = arc / RADIANS_PER_DEGREE;
+  if (Math.abs(centre.lat) + north >= 90) return { north, east: 180 };
+  const east = Math.asin(Math.sin(arc) / Math.cos(centre.lat * RADIANS_PER_DEGREE));
+  return { north, east: east / RADIANS_PER_DEGREE };
+}
+
 /** The point reached along a great circle; the bearing is in degrees from north. */
 export function travel(from: Point, metres: number, bearing: number): Point {
   const arc = metres / EARTH_RADIUS_M;

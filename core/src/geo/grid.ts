@@ -1,4 +1,10 @@
-import { EARTH_RADIUS_M, RADIANS_PER_DEGREE, wrapLongitude, type Point } from './distance';
+import {
+  EARTH_RADIUS_M,
+  RADIANS_PER_DEGREE,
+  reachInDegrees,
+  wrapLongitude,
+  type Point,
+} from './distance';
 
 /** More than any row of a 500 m grid has, so that a cell's number is unique. */
 const COLUMN_SLOTS = 100_000;
@@ -29,15 +35,10 @@ export class Grid {
 
   /** Every cell that may hold a point within the circle. */
   cellsAround(centre: Point, metres: number): number[] {
-    const arc = metres / EARTH_RADIUS_M;
-    const halfHeight = arc / RADIANS_PER_DEGREE;
-    const holdsPole = Math.abs(centre.lat) + halfHeight >= 90;
-    const halfWidth = holdsPole
-      ? 180
-      : Math.asin(Math.sin(arc) / Math.cos(centre.lat * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
+    const { north, east } = reachInDegrees(centre, metres);
     return this.cellsInBox(
-      { lat: centre.lat - halfHeight, lng: centre.lng - halfWidth },
-      { lat: centre.lat + halfHeight, lng: centre.lng + halfWidth },
+      { lat: centre.lat - north, lng: centre.lng - east },
+      { lat: centre.lat + north, lng: centre.lng + east },
     );
   }
 

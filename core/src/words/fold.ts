@@ -9,11 +9,14 @@ const LETTERS_WITHOUT_DECOMPOSITION: Record<string, string> = {
   ς: 'σ',
 };
 
+const PLAIN = /^[\w .,-]*$/;
+
 /**
  * Drops case, accents, apostrophes and invisible characters. It works letter by letter, so a text
  * that contains a keyword still contains it once both are folded.
  */
 export function fold(text: string): string {
+  if (PLAIN.test(text)) return text.toLowerCase();
   return text
     .replace(/[´™]/g, '')
     .normalize('NFKD')

@@ -13,6 +13,8 @@ const ENGLISH: readonly Rule[] = [
   ['children', 'child'],
 ];
 
+const ENGLISH_WITHOUT_ES = ENGLISH.filter(([ending]) => ending !== 'es');
+
 // Umlauts are folded away by now, so "Bücher" only has to lose its ending.
 const GERMAN: readonly Rule[] = [
   ['n', ''],
@@ -29,10 +31,12 @@ const GERMAN: readonly Rule[] = [
 const SHORTEST_SINGULAR = 2;
 
 function apply(rules: readonly Rule[], word: string): string[] {
-  return rules
-    .filter(([ending]) => word.endsWith(ending))
-    .map(([ending, replacement]) => word.slice(0, -ending.length) + replacement)
-    .filter(singular => singular.length >= SHORTEST_SINGULAR);
+  const singulars: string[] = [];
+  for (const [ending, replacement] of rules) {
+    const singular = word.endsWith(ending) ? word.slice(0, -ending.length) + replacement : '';
+    if (singular.length >= SHORTEST_SINGULAR) singulars.push(singular);
+  }
+  return singulars;
 }
 
 /** What a spelling could be the English plural of. The caller knows which of them are words. */
@@ -40,7 +44,7 @@ export function englishSingulars(word: string): string[] {
   if (word.endsWith('ss')) return [];
   // "Boxes" loses "es", but "planes" is no plural of "plan".
   const takesEs = /(?:[sxzo]|[cs]h)es$/.test(word);
-  return apply(takesEs ? ENGLISH : ENGLISH.filter(([ending]) => ending !== 'es'), word);
+  return apply(takesEs ? ENGLISH : ENGLISH_WITHOUT_ES, word);
 }
 
 /** What a spelling could be the German plural or inflected form of. */

@@ -6,7 +6,8 @@ import {
   type Point,
 } from '@giveaway/core';
 import { sql } from 'kysely';
-import { addRows, isAmong } from '../db/index-tables';
+import { addRows, isAmong, numbersIn, numbersOf } from '../db/index-tables';
+import { planOnce } from '../db/plan-once';
 import type { AlertRow } from '../db/tables/alerts';
 import type { PostRow } from '../db/tables/posts';
 import type { Scope } from '../platform/transaction';
@@ -85,23 +86,25 @@ export async function matchingAlerts(
   const inReach = db
     .selectFrom('alertTerms')
     .select(row => row.fn.min('alertSeq').as('firstSeq'))
-    .select(sql<string>`string_agg(cast("alertSeq" as text), ',')`.as('seqs'))
+    .select(numbersOf('alertSeq').as('seqs'))
     .where(isAmong(engine, sql`term`, [...terms].map(hashTerm)))
     .where('cell', '=', GRID.cellOf(point))
     .where(
       sql<boolean>`(x - ${x}) * (x - ${x}) + (y - ${y}) * (y - ${y}) + (z - ${z}) * (z - ${z}) <= reach * reach`,
     )
-    .groupBy('question');
+    .groupBy(['term', 'question']);
   const questions = await db
     .selectFrom(inReach.as('asked'))
     .innerJoin('alerts', 'alerts.seq', 'asked.firstSeq')
-    .select(['asked.seqs', ...QUESTION])
+    .select(['asked.firstSeq', 'asked.seqs', ...QUESTION])
+    .modifyEnd(planOnce)
     .execute();
 
   const matching = new Map<number, Found>();
-  for (const question of questions) {
+  // A question comes once for each of its terms that the post has.
+  for (const question of new Map(questions.map(row => [row.firstSeq, row])).values()) {
     const found = answer(question, post, text);
-    if (found) for (const seq of question.seqs.split(',')) matching.set(Number(seq), found);
+    if (found) for (const seq of numbersIn(question.seqs)) matching.set(seq, found);
   }
   return matching;
 }

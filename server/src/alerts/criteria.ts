@@ -32,7 +32,10 @@ export function typesOf(question: Question): PostType[] {
   return JSON.parse(question.types) as PostType[];
 }
 
-export function asksForKindOf(question: Question, post: PostRow): boolean {
+export function asksForKindOf(
+  question: Question,
+  post: Pick<PostRow, 'type' | 'category'>,
+): boolean {
   return (
     typesOf(question).includes(post.type) && (question.category ?? post.category) === post.category
   );

@@ -65,28 +65,11 @@ export async function addRows<Name extends IndexTable>(
     ${rowsAsSelect(engine, rows, columns)} on conflict do nothing`.execute(db);
 }
 
-export interface TermScan {
-  terms: number[];
-  cells: number[];
-  before: number;
-  count: number;
+/** A column's numbers as one value, which is far cheaper to fetch than a row for each. */
+export function numbersOf(column: string): RawBuilder<string> {
+  return sql`string_agg(cast(${sql.ref(column)} as text), ',')`;
 }
 
-/** The `seq` of the newest posts with any of the terms, once per term, at a cost that `count` bounds. */
-export async function newestWithTerms(
-  { db, engine }: Connection,
-  { terms, cells, before, count }: TermScan,
-): Promise<number[]> {
-  // As in `newestInCells`, SQLite leaves each list early by itself and PostgreSQL has to be told.
-  const query =
-    engine === 'sqlite'
-      ? sql<{ seq: number }>`select seq from "postTerms"
-          where ${isAmong(engine, sql`term`, terms)} and ${isAmong(engine, sql`cell`, cells)}
-          and seq < ${before} order by seq desc limit ${sql.lit(count)}`
-      : sql<{ seq: number }>`select newest.seq
-          from unnest(${terms}::bigint[]) as asked(term), unnest(${cells}::bigint[]) as near(cell),
-          lateral (select seq from "postTerms" where term = asked.term and cell = near.cell
-            and seq < ${before} order by seq desc limit ${count}) as newest
-          order by seq desc limit ${count}`;
-  return (await query.execute(db)).rows.map(row => row.seq);
+export function numbersIn(aggregate?: string | null): number[] {
+  return JSON.parse(`[${aggregate ?? ''}]`) as number[];
 }

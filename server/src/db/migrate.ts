@@ -12,6 +12,7 @@ import { createHandover } from './migrations/09-handover';
 import { createSharing } from './migrations/10-sharing';
 import { createPlaces } from './migrations/11-places';
 import { createTrust } from './migrations/12-trust';
+import { indexPostsByKind } from './migrations/13-posts-by-kind';
 import { createRates } from './migrations/16-rates';
 
 /** A released migration never changes; add a new one below it. */
@@ -28,6 +29,7 @@ const steps = {
   '10-sharing': createSharing,
   '11-places': createPlaces,
   '12-trust': createTrust,
+  '13-posts-by-kind': indexPostsByKind,
   '16-rates': createRates,
 };
 

@@ -2,6 +2,7 @@ import type { Bounds, Category, PostType } from '@giveaway/core';
 import { sql, type RawBuilder } from 'kysely';
 import type { Engine } from './columns';
 import type { Db } from './database';
+import { planOnce } from './plan-once';
 
 export type CellColumn = 'smallCell' | 'mediumCell' | 'largeCell';
 
@@ -13,8 +14,8 @@ export interface CellScan {
   count: number;
   type?: PostType;
   category?: Category;
-  /** Skips posts outside a box that does not cross ±180°. They are read, but not counted. */
-  box?: Bounds;
+  /** Posts outside it are read, but not counted. */
+  box: Bounds;
 }
 
 export interface LocatedPost {
@@ -24,7 +25,8 @@ export interface LocatedPost {
 }
 
 const inBox = ({ south, west, north, east }: Bounds): RawBuilder<unknown> =>
-  sql`and "approxLat" between ${south} and ${north} and "approxLng" between ${west} and ${east}`;
+  sql`and "approxLat" between ${south} and ${north} 
+    and ("approxLng" >= ${west} ${west > east ? sql`or` : sql`and`} "approxLng" <= ${east})`;
 
 /** The newest listed posts in some cells, from the index alone, at a cost that `count` bounds. */
 export async function newestInCells(
@@ -33,21 +35,22 @@ export async function newestInCells(
 ): Promise<LocatedPost[]> {
   const columns = sql`seq, "approxLat" as lat, "approxLng" as lng`;
   const cell = sql.ref(scan.column);
+  const index = scan.type && scan.category && scan.column === 'mediumCell' ? 'kind' : scan.column;
   const rest = sql`and listed = 1 and seq < ${scan.before}
     ${scan.type ? sql`and type = ${scan.type}` : sql``}
     ${scan.category ? sql`and category = ${scan.category}` : sql``}
-    ${scan.box ? inBox(scan.box) : sql``}`;
+    ${inBox(scan.box)}`;
 
   // SQLite stops reading a cell once its posts are too old to make the page. PostgreSQL needs a
   // limit per cell, and "cell, seq" as the order, or it walks the whole primary key in the country.
   const query =
     engine === 'sqlite'
-      ? sql<LocatedPost>`select ${columns} from posts indexed by ${sql.id(`posts_${scan.column}`)}
+      ? sql<LocatedPost>`select ${columns} from posts indexed by ${sql.id(`posts_${index}`)}
           where ${cell} in (select value from json_each(${JSON.stringify(scan.cells)})) ${rest}
           order by seq desc limit ${sql.lit(scan.count)}`
       : sql<LocatedPost>`select newest.* from unnest(${scan.cells}::bigint[]) as wanted(cell),
           lateral (select ${columns} from posts where ${cell} between wanted.cell and wanted.cell ${rest}
-            order by ${cell}, seq desc limit ${scan.count}) as newest
-          order by seq desc limit ${scan.count}`;
+            order by ${cell}, seq desc limit ${sql.lit(scan.count)}) as newest
+          order by seq desc limit ${sql.lit(scan.count)} ${planOnce}`;
   return (await query.execute(db)).rows;
 }

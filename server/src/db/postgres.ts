@@ -1,12 +1,16 @@
+import { hash } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Kysely, PostgresDialect, sql } from 'kysely';
+import { Kysely, PostgresDialect, sql, type PostgresPool, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Database, Db, Tables } from './database';
+import { PLAN_ONCE_MARK } from './plan-once';
 
 const CHANNEL = 'giveaway';
 const MAX_ATTEMPTS = 30;
 const RECONNECT_MS = 500;
+/** Each takes memory in every connection. */
+const MOST_KEPT_PLANS = 100;
 /** Serialization failure, deadlock, and a unique key that a parallel transaction took first. */
 const CONFLICT_CODES = ['40001', '40P01', '23505'];
 
@@ -27,13 +31,36 @@ async function retryConflicts<Result>(db: Db, work: (db: Db) => Promise<Result>)
   }
 }
 
+/** PostgreSQL keeps the plan of a statement that has a name. */
+function namingStatements(pool: pg.Pool): PostgresPool {
+  const names = new Map<string, string>();
+  function nameOf(text: string): string | undefined {
+    if (!text.endsWith(PLAN_ONCE_MARK)) return undefined;
+    if (!names.has(text) && names.size < MOST_KEPT_PLANS) names.set(text, hash('sha1', text));
+    return names.get(text);
+  }
+  return {
+    end: () => pool.end(),
+    async connect() {
+      const client = await pool.connect();
+      const query = (text: string, values: unknown[]): unknown =>
+        client.query({ name: nameOf(text), text, values });
+      return { query, release: client.release } as unknown as PostgresPoolClient;
+    },
+  };
+}
+
 export function openPostgres(connectionString: string, log: Logger): Database {
   const config = { connectionString, connectionTimeoutMillis: 10_000, keepAlive: true };
   const reportLoss = (error: Error): void => log.warn({ err: error }, 'lost a database connection');
-  const pool = new pg.Pool(config);
+  const pool = new pg.Pool({
+    ...config,
+    // Compiling a query takes longer than any of ours runs, and the planner overrates some.
+    onConnect: client => client.query('set jit = off'),
+  });
   // Unheard, these events would end the process whenever PostgreSQL restarts.
   pool.on('error', () => {}).on('connect', client => client.on('error', reportLoss));
-  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool: namingStatements(pool) }) });
 
   let listener: pg.Client | undefined;
   let closed = false;

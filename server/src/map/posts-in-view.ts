@@ -1,7 +1,6 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import {
   centreOf,
-  contains,
   MAP_PAGE_SIZE,
   metresBetween,
   roundedDistanceKm,
@@ -10,14 +9,17 @@ import {
   type MapPost,
   type Page,
 } from '@giveaway/core';
+import { sql } from 'kysely';
+import { isAmong } from '../db/index-tables';
 import { newestInCells } from '../db/newest-in-cells';
+import { planOnce } from '../db/plan-once';
 import type { Scope } from '../platform/transaction';
 import { approxPointOf, cellColumnFor, POST_GRIDS } from '../posts/place';
 import { photoKeysOf, type Onlooker } from '../posts/queries';
 import { postListedFor } from '../visibility/posts';
 
-/** How many index entries each round reads. What lies beyond the last is left to the next page. */
-const SCANS = [256, 1024, 2048, 2048, 2048];
+/** How many posts each round tries. What lies beyond the last is left to the next page. */
+const SCANS = [224, 1024, 2048, 2048, 2048];
 
 type SeenPost = MapPost & { seq: number };
 
@@ -35,9 +37,10 @@ async function visibleOf(scope: Scope, viewer: Onlooker, seqs: number[]): Promis
       'approxLat',
       'approxLng',
     ])
-    .where('seq', 'in', seqs)
+    .where(isAmong(scope.engine, sql`seq`, seqs))
     .where(postListedFor(viewer.id, scope.now()))
     .orderBy('seq', 'desc')
+    .modifyEnd(planOnce)
     .execute();
   return rows.map(row => ({
     ...row,
@@ -60,13 +63,11 @@ export async function postsInView(
   const reach = Math.max(metresBetween(centre, southWest), metresBetween(centre, northEast));
   const column = cellColumnFor(reach / 1000);
   const cells = POST_GRIDS[column].cellsInBox(southWest, northEast);
-  // A few streets are a sliver of their cells, and cells this small hold few enough to read whole.
-  const box = column === 'smallCell' && bounds.west <= bounds.east ? bounds : undefined;
 
   const posts: SeenPost[] = [];
   for (const count of SCANS) {
-    const located = await newestInCells(scope, { column, cells, before, count, box });
-    const candidates = located.filter(post => contains(bounds, post)).map(post => post.seq);
+    const located = await newestInCells(scope, { column, cells, before, count, box: bounds });
+    const candidates = located.map(post => post.seq);
     while (candidates.length > 0 && posts.length <= MAP_PAGE_SIZE) {
       posts.push(...(await visibleOf(scope, viewer, candidates.splice(0, MAP_PAGE_SIZE + 1))));
     }

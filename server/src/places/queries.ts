@@ -8,6 +8,7 @@ import {
   type PlaceKind,
 } from '@giveaway/core';
 import { sql } from 'kysely';
+import { isAmong } from '../db/index-tables';
 import type { PlaceRow } from '../db/tables/places';
 import { nameKey } from '../map/name-key';
 import type { Scope } from '../platform/transaction';
@@ -15,6 +16,9 @@ import { placeIsShown } from './rows';
 
 /** Sorting costs more with every page, and nobody scrolls further. A smaller box shows the rest. */
 const MAX_LISTED = 10 * MAP_PAGE_SIZE;
+
+/** Where places are dense, a circle in the middle fills the page, and the rest need no sorting. */
+const SHARES_OF_VIEW = [1 / 27, 1 / 9, 1 / 3, 1];
 
 interface PlaceSearch {
   view: Bounds;
@@ -37,22 +41,34 @@ export async function placesIn(
   const shrink = Math.cos(centre.lat * RADIANS_PER_DEGREE) ** 2;
   const spread = sql`(lat - ${centre.lat}) * (lat - ${centre.lat}) + ${across} * ${across} * ${shrink}`;
 
-  const nearest = await scope.db
+  const inView = scope.db
     .selectFrom('places')
     .select('seq')
     .where(placeIsShown(scope.now()))
-    .where(sql<boolean>`lat between ${south} and ${north}`)
     .where(sql<boolean>`(lng >= ${west} ${wraps ? sql`or` : sql`and`} lng <= ${east})`)
     .$if(!!kinds, query => query.where('kind', 'in', kinds ?? []))
     .orderBy(spread)
     .orderBy('seq')
     .limit(MAP_PAGE_SIZE + 1)
-    .offset(offset)
-    .execute();
+    .offset(offset);
+  let nearest: { seq: number }[] = [];
+  for (const share of SHARES_OF_VIEW) {
+    const reach = ((north - south) / 2) * share;
+    nearest = await inView
+      .where('lat', '>=', share < 1 ? centre.lat - reach : south)
+      .where('lat', '<=', share < 1 ? centre.lat + reach : north)
+      .$if(share < 1, query => query.where(spread, '<', reach ** 2))
+      .execute();
+    if (nearest.length > MAP_PAGE_SIZE) break;
+  }
   const order = nearest.slice(0, MAP_PAGE_SIZE).map(place => place.seq);
   if (order.length === 0) return { items: [], nextCursor: null };
 
-  const rows = await scope.db.selectFrom('places').selectAll().where('seq', 'in', order).execute();
+  const rows = await scope.db
+    .selectFrom('places')
+    .selectAll()
+    .where(isAmong(scope.engine, sql`seq`, order))
+    .execute();
   const bySeq = new Map(rows.map(row => [row.seq, row]));
   const next = offset + MAP_PAGE_SIZE;
   return {

@@ -1,5 +1,6 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import {
+  boundsAround,
   centreOfGeohash,
   geohash5Of,
   metresBetween,
@@ -14,13 +15,12 @@ import { newestInCells } from '../db/newest-in-cells';
 import type { Neighbour } from '../http/viewer';
 import { PAGE_PROBE, seqBefore, toPage } from '../platform/records';
 import type { Scope } from '../platform/transaction';
-import { postListedFor } from '../visibility/posts';
 import { cellColumnFor, POST_GRIDS } from './place';
-import { selectPosts, toPost, type PostWithOwner } from './queries';
+import { listedPosts, toPost, type ShownPost } from './queries';
 
-/** The cells hold about three times the circle's area, so this usually fills a page. */
-const FIRST_SCAN = 128;
-const LARGEST_SCAN = 2048;
+/** The circle is three quarters of the box that is read, so this usually fills a page. */
+const FIRST_SCAN = 56;
+const LARGEST_SCAN = 1792;
 
 export interface NearbyQuery {
   viewerId: string;
@@ -57,10 +57,20 @@ export async function* scanNearby(
   { centre, radiusKm, before, type, category }: NearbyQuery,
 ): AsyncGenerator<number[]> {
   const metres = radiusKm * 1000;
-  const column = cellColumnFor(radiusKm);
+  // Few posts share a type and a category, so they have an index of their own, on one grid.
+  const column = type && category ? 'mediumCell' : cellColumnFor(radiusKm);
+  const box = boundsAround(centre, metres);
   const cells = POST_GRIDS[column].cellsAround(centre, metres);
   for (let count = FIRST_SCAN; ; count = Math.min(count * 2, LARGEST_SCAN)) {
-    const located = await newestInCells(scope, { column, cells, before, count, type, category });
+    const located = await newestInCells(scope, {
+      column,
+      cells,
+      box,
+      before,
+      count,
+      type,
+      category,
+    });
     yield located.filter(post => metresBetween(centre, post) <= metres).map(post => post.seq);
     const oldest = located[count - 1];
     if (!oldest) return;
@@ -74,17 +84,13 @@ export async function pageOfCandidates(
   scope: Scope,
   { viewerId, centre }: NearbyQuery,
   candidates: AsyncIterable<number[]>,
-  accepts: (post: PostWithOwner) => boolean = () => true,
+  accepts: (post: ShownPost) => boolean = () => true,
 ): Promise<Page<Post>> {
   const now = scope.now();
-  const rows: PostWithOwner[] = [];
+  const rows: ShownPost[] = [];
   for await (const batch of candidates) {
     for (let start = 0; start < batch.length && rows.length < PAGE_PROBE; start += PAGE_PROBE) {
-      const visible = await selectPosts(scope)
-        .where('posts.seq', 'in', batch.slice(start, start + PAGE_PROBE))
-        .where(postListedFor(viewerId, now))
-        .orderBy('posts.seq', 'desc')
-        .execute();
+      const visible = await listedPosts(scope, viewerId, batch.slice(start, start + PAGE_PROBE));
       rows.push(...visible.filter(accepts));
     }
     if (rows.length >= PAGE_PROBE) break;

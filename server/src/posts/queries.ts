@@ -1,16 +1,45 @@
 import { ApiError, metresBetween, roundedDistanceKm, type Point, type Post } from '@giveaway/core';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { toPerson } from '../accounts/person';
 import type { Tables } from '../db/database';
+import { isAmong } from '../db/index-tables';
+import { planOnce } from '../db/plan-once';
 import type { UserRow } from '../db/tables/accounts';
 import type { PostRow } from '../db/tables/posts';
 import { found, isoTime, isoTimeOrNull } from '../platform/records';
 import type { Scope } from '../platform/transaction';
-import { postVisibleTo } from '../visibility/posts';
+import { postListedFor, postVisibleTo } from '../visibility/posts';
 import { approxPointOf } from './place';
 
-export type PostWithOwner = PostRow &
-  Pick<UserRow, 'displayName' | 'avatarKey' | 'ratingSum' | 'ratingCount'>;
+const OWNER_COLUMNS = ['displayName', 'avatarKey', 'ratingSum', 'ratingCount'] as const;
+const SHOWN_COLUMNS = [
+  'seq',
+  'id',
+  'ownerId',
+  'type',
+  'title',
+  'description',
+  'category',
+  'photoKeys',
+  'thumbhash',
+  'approxLat',
+  'approxLng',
+  'geohash5',
+  'wantsInExchange',
+  'maxLendDays',
+  'groupId',
+  'status',
+  'reservedForId',
+  'pickupAt',
+  'createdAt',
+  'editedAt',
+  'expiresAt',
+] as const;
+
+type Owner = Pick<UserRow, (typeof OWNER_COLUMNS)[number]>;
+export type PostWithOwner = PostRow & Owner;
+/** What it takes to show a post. */
+export type ShownPost = Pick<PostRow, (typeof SHOWN_COLUMNS)[number]> & Owner;
 
 /** Who looks at a post, and from where its distance is measured. */
 export interface Onlooker {
@@ -26,7 +55,28 @@ export function selectPosts({
     .selectFrom('posts')
     .innerJoin('users', 'users.id', 'posts.ownerId')
     .selectAll('posts')
-    .select(['users.displayName', 'users.avatarKey', 'users.ratingSum', 'users.ratingCount']);
+    .select(OWNER_COLUMNS);
+}
+
+// As one piece of text, since building a column list anew takes a tenth of a feed request.
+const SHOWN = sql.raw(
+  [
+    ...SHOWN_COLUMNS.map(column => `posts."${column}"`),
+    ...OWNER_COLUMNS.map(column => `users."${column}"`),
+  ].join(', '),
+);
+
+/** The listed posts among these that the viewer may see, newest first. */
+export async function listedPosts(
+  scope: Scope,
+  viewerId: string,
+  seqs: number[],
+): Promise<ShownPost[]> {
+  const { rows } =
+    await sql<ShownPost>`select ${SHOWN} from posts join users on users.id = posts."ownerId"
+    where ${isAmong(scope.engine, sql`posts.seq`, seqs)} and ${postListedFor(viewerId, scope.now())}
+    order by posts.seq desc ${planOnce}`.execute(scope.db);
+  return rows;
 }
 
 export function photoKeysOf(post: Pick<PostRow, 'photoKeys'>): string[] {
@@ -37,7 +87,7 @@ export function isOpen(post: Pick<PostRow, 'status' | 'expiresAt'>, now: number)
   return post.status === 'active' && post.expiresAt > now;
 }
 
-export function toPost(row: PostWithOwner, viewer: Onlooker, now: number): Post {
+export function toPost(row: ShownPost, viewer: Onlooker, now: number): Post {
   const knowsReservation = viewer.id === row.ownerId || viewer.id === row.reservedForId;
   const { ownerId, displayName, avatarKey, ratingSum, ratingCount } = row;
   return {

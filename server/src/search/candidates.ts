@@ -1,89 +1,90 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { metresBetween } from '@giveaway/core';
 import { sql } from 'kysely';
-import { isAmong, newestWithTerms } from '../db/index-tables';
+import { isAmong } from '../db/index-tables';
+import { planOnce } from '../db/plan-once';
 import type { Scope } from '../platform/transaction';
-import { scanNearby, type NearbyQuery } from '../posts/nearby';
-import { POST_GRIDS } from '../posts/place';
+import type { NearbyQuery } from '../posts/nearby';
 import type { Condition } from '../visibility/people';
+import { openNearby, openTermList, type PostList, type TermList } from './post-lists';
 
-const FIRST_SCAN = 128;
-const LARGEST_SCAN = 2048;
+/** Asking about one post costs as much as reading this many entries of a list in one go. */
+const ENTRIES_PER_PROBE = 25;
+/** After this many posts, better leads are worth their cost. */
+const MOST_TRIES = 1200;
+const FIRST_NARROWING = 96;
+const LARGEST_NARROWING = 768;
 
 /** How to narrow the posts before the matcher reads them. */
 export interface Plan {
   /** Each is a list of hashed terms of which every result has at least one. */
   leads: number[][];
+  /** Leads that narrow the posts further, but are costly to find and to follow. */
+  betterLeads?: () => Promise<number[][]>;
   /** Holds for every result, as a condition on the table "posts". */
   condition: Condition;
+  /** Holds for the title and description of every result. */
+  mayMatch?: (text: string) => boolean;
 }
 
-/** Batches of `seq`, newest first, with the first one already read. */
-interface Source {
-  first: number[];
-  rest: AsyncIterable<number[]>;
-  /** The share of all posts that it lists, judged by its first batch. */
-  density: number;
-}
-
-async function* scanTerms(
-  scope: Scope,
-  nearby: NearbyQuery,
-  terms: number[],
-): AsyncGenerator<number[]> {
-  const cells = POST_GRIDS.largeCell.cellsAround(nearby.centre, nearby.radiusKm * 1000);
-  let { before } = nearby;
-  for (let count = FIRST_SCAN; ; count = Math.min(count * 2, LARGEST_SCAN)) {
-    const found = await newestWithTerms(scope, { terms, cells, before, count });
-    yield found;
-    const oldest = found[count - 1];
-    if (!oldest) return;
-    before = oldest;
-    await letOthersRun();
-  }
-}
-
-async function open(scan: AsyncGenerator<number[]>): Promise<Source> {
-  const first: number[] = (await scan.next()).value ?? [];
-  const span = (first[0] ?? 0) - (first.at(-1) ?? 0) + 1;
-  return { first, rest: scan, density: first.length / span };
-}
-
-/** The shortest list to walk: that of the rarest keyword, or simply all posts in a small circle. */
-async function sparsestSource(
+/** The shortest list to walk, which may be all posts in a small circle, and those to cross it with. */
+async function chooseLists(
   scope: Scope,
   nearby: NearbyQuery,
   leads: number[][],
-): Promise<Source> {
-  const sources: Source[] = [];
+): Promise<{ walked: PostList; crossed: TermList[] }> {
+  const lists: TermList[] = [];
   for (const terms of leads) {
-    const source = await open(scanTerms(scope, nearby, terms));
-    if (source.first.length < FIRST_SCAN) return source;
-    sources.push(source);
+    const list = await openTermList(scope, nearby, terms);
+    if (list.isShort) return { walked: list, crossed: [] };
+    lists.push(list);
   }
-  sources.push(await open(scanNearby(scope, nearby)));
-  return sources.reduce((best, source) => (source.density < best.density ? source : best));
+  const walked = lists.reduce<PostList>(
+    (best, list) => (list.density < best.density ? list : best),
+    await openNearby(scope, nearby),
+  );
+  const isWorthReading = (list: TermList): boolean =>
+    list !== walked && list.density < walked.density * ENTRIES_PER_PROBE;
+  return { walked, crossed: lists.filter(isWorthReading) };
 }
 
 async function narrow(
   scope: Scope,
-  nearby: NearbyQuery,
-  condition: Condition,
+  { type, category, centre, radiusKm }: NearbyQuery,
+  { condition, mayMatch }: Plan,
   batch: number[],
 ): Promise<number[]> {
-  if (batch.length === 0) return [];
-  const { type, category, centre, radiusKm } = nearby;
   let query = scope.db
     .selectFrom('posts')
     .select(['seq', 'approxLat as lat', 'approxLng as lng'])
-    .where(isAmong(scope.engine, sql`posts.seq`, batch))
-    .where(condition);
+    .$if(!!mayMatch, some => some.select(sql<string>`title || ' ' || description`.as('text')))
+    .where(isAmong(scope.engine, sql`posts.seq`, batch));
   if (type) query = query.where('type', '=', type);
   if (category) query = query.where('category', '=', category);
-  return (await query.execute())
+  return (await query.where(condition).modifyEnd(planOnce).execute())
     .filter(post => metresBetween(centre, post) <= radiusKm * 1000)
+    .filter(post => mayMatch?.(post.text ?? '') ?? true)
     .map(post => post.seq)
     .sort((one, other) => other - one);
+}
+
+/** Batches of `seq`, newest first, that hold every post in the circle that has all the leads. */
+async function* scanLeads(
+  scope: Scope,
+  nearby: NearbyQuery,
+  { leads, betterLeads }: Pick<Plan, 'leads' | 'betterLeads'>,
+): AsyncGenerator<number[]> {
+  const { walked, crossed } = await chooseLists(scope, nearby, leads);
+  let tried = 0;
+  for await (let batch of walked.batches) {
+    const before = batch.at(-1);
+    for (const list of crossed) batch = await list.within(batch);
+    tried += batch.length;
+    yield batch;
+    if (betterLeads && before && tried > MOST_TRIES) {
+      return yield* scanLeads(scope, { ...nearby, before }, { leads: await betterLeads() });
+    }
+  }
 }
 
 /** The `seq` of the posts in the circle that fit the plan, newest first, in batches of bounded cost. */
@@ -92,7 +93,12 @@ export async function* scanPlan(
   nearby: NearbyQuery,
   plan: Plan,
 ): AsyncGenerator<number[]> {
-  const { first, rest } = await sparsestSource(scope, nearby, plan.leads);
-  yield await narrow(scope, nearby, plan.condition, first);
-  for await (const batch of rest) yield await narrow(scope, nearby, plan.condition, batch);
+  let count = FIRST_NARROWING;
+  for await (const batch of scanLeads(scope, nearby, plan)) {
+    while (batch.length > 0) {
+      yield await narrow(scope, nearby, plan, batch.splice(0, count));
+      count = Math.min(count * 2, LARGEST_NARROWING);
+      await letOthersRun();
+    }
+  }
 }

@@ -1,15 +1,21 @@
 import { MOST_KEYWORDS } from '@giveaway/core';
+import { fold } from '@giveaway/core/words';
 import { sql } from 'kysely';
 import { isAmong } from '../db/index-tables';
 import type { Scope } from '../platform/transaction';
+import type { NearbyQuery } from '../posts/nearby';
 import type { Condition } from '../visibility/people';
 import type { Plan } from './candidates';
 import { hashTerm } from './hashing';
-import { leadsOf, type Keyword, type Query } from './matcher';
+import { leadsOf, type Keyword, type Query, type Term } from './matcher';
 import { wordsHolding } from './post-index';
+import { searchedCells } from './post-lists';
 
-/** Letters that sit in more words than this are in most posts too, so reading posts is quicker. */
-const MOST_HOLDERS = 1500;
+/**
+ * Letters that sit in many words are in many posts too, so reading posts is quicker than asking the
+ * index for each word. Past the first limit the newest posts are tried first, past the second all.
+ */
+const [FEW_HOLDERS, MOST_HOLDERS] = [150, 3000];
 /** Asking the index for more words than this costs more than reading the post. */
 const MOST_PROBED_HOLDERS = 40;
 
@@ -38,12 +44,18 @@ export function planFor(scope: Scope, { keywords }: Query): Plan {
 }
 
 /** A loose match has every keyword somehow, and one of them only inside another word. */
-export async function loosePlanFor(scope: Scope, { keywords }: Query): Promise<Plan> {
+export async function loosePlanFor(
+  scope: Scope,
+  nearby: NearbyQuery,
+  query: Query,
+  mostHolders = FEW_HOLDERS,
+): Promise<Plan> {
+  const { keywords } = query;
   const leads: number[][] = [];
   const conditions: Condition[] = [];
   const accidents: number[][] = [];
   for (const keyword of keywords.slice(0, MOST_KEYWORDS)) {
-    const holders = await wordsHolding(scope, keyword.needle, MOST_HOLDERS);
+    const holders = await wordsHolding(scope, keyword.needle, searchedCells(nearby), mostHolders);
     if (!holders) continue;
     const own = keyword.terms.map(hashTerm);
     accidents.push(holders.filter(term => !own.includes(term)));
@@ -57,5 +69,19 @@ export async function loosePlanFor(scope: Scope, { keywords }: Query): Promise<P
   if (keywords.length <= MOST_KEYWORDS) {
     conditions.push(sql`not ${allOf(keywords.map(keyword => hasKeyword(scope, keyword)))}`);
   }
-  return { leads, condition: allOf(conditions) };
+  const mayMatch = (text: string): boolean => {
+    const folded = fold(text);
+    return keywords.some(keyword => folded.includes(keyword.needle));
+  };
+  const betterLeads =
+    accidents.length < keywords.length && mostHolders < MOST_HOLDERS
+      ? async (): Promise<number[][]> =>
+          (await loosePlanFor(scope, nearby, query, MOST_HOLDERS)).leads
+      : undefined;
+  return { leads, betterLeads, condition: allOf(conditions), mayMatch };
+}
+
+export function planForAnyOf(scope: Scope, terms: Term[]): Plan {
+  const hashed = terms.map(hashTerm);
+  return { leads: [hashed], condition: hasAny(scope, hashed) };
 }

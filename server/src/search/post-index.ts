@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { addRows, isAmong } from '../db/index-tables';
+import { planOnce } from '../db/plan-once';
 import type { PostRow } from '../db/tables/posts';
 import type { Scope } from '../platform/transaction';
 import type { PostChange } from '../posts/lifecycle';
@@ -49,10 +50,11 @@ export async function followPost({ before, after }: PostChange, scope: Scope): P
   if (after.listed) await indexPosts(scope, [after]);
 }
 
-/** The terms of all words that may hold the needle, or null if there are more than `most`. */
+/** The terms of all words in use around the cells that may hold the needle, or null if there are more than `most`. */
 export async function wordsHolding(
   scope: Scope,
   needle: string,
+  cells: number[],
   most: number,
 ): Promise<number[] | null> {
   const middle = Math.max(0, Math.floor((needle.length - LONGEST_PIECE) / 2));
@@ -70,7 +72,12 @@ export async function wordsHolding(
     .select('term')
     .where('piece', '=', piece)
     .$if(needle.length > LONGEST_PIECE, query => query.where(word => word.and(holdsToo)))
-    .limit(most + 1)
+    .where(
+      sql<boolean>`exists (select 1 from "postTerms" where "postTerms".term = "wordPieces".term
+        and cell between ${Math.min(...cells)} and ${Math.max(...cells)} limit 1 offset 0)`,
+    )
+    .limit(sql.lit(most + 1))
+    .modifyEnd(planOnce)
     .execute();
   return words.length > most ? null : words.map(word => word.term);
 }

@@ -1,11 +1,10 @@
 import { isOffer, type Page, type Post } from '@giveaway/core';
 import { isFiller, isOnlyFiller, suggestKeywords } from '@giveaway/core/words';
-import { sql } from 'kysely';
 import type { Scope } from '../platform/transaction';
 import { pageOfCandidates, type NearbyQuery } from '../posts/nearby';
 import { scanPlan } from './candidates';
-import { hashTerm } from './hashing';
 import { match, readQuery, readText } from './matcher';
+import { planForAnyOf } from './plans';
 import { findPosts } from './search-posts';
 
 const NOTHING: Page<Post> = { items: [], nextCursor: null };
@@ -32,8 +31,8 @@ export async function wantedFor(
 ): Promise<Page<Post>> {
   const nearby = { ...around, type: 'wanted' } as const;
   const offer = readText(title);
-  const terms = [...offer.terms.keys()].filter(term => !isFiller(term)).map(hashTerm);
-  const candidates = scanPlan(scope, nearby, { leads: [terms], condition: sql`1 = 1` });
+  const terms = [...offer.terms.keys()].filter(term => !isFiller(term));
+  const candidates = scanPlan(scope, nearby, planForAnyOf(scope, terms));
   return pageOfCandidates(scope, nearby, candidates, post => {
     const keywords = suggestKeywords(post.title).join(' ');
     if (keywords === '' || post.ownerId === nearby.viewerId) return false;

@@ -1,7 +1,7 @@
 import type { Page, Post } from '@giveaway/core';
 import type { Scope } from '../platform/transaction';
 import { pageOfCandidates, type NearbyQuery } from '../posts/nearby';
-import type { PostWithOwner } from '../posts/queries';
+import type { ShownPost } from '../posts/queries';
 import { scanPlan } from './candidates';
 import { match, readQuery, readText, type Found, type Query } from './matcher';
 import { loosePlanFor, planFor } from './plans';
@@ -11,7 +11,7 @@ export interface Search {
   /** Looks for the loose matches in place of the others. */
   loose: boolean;
   /** Has the last word on each match. */
-  accepts?: (post: PostWithOwner, found: Found) => boolean;
+  accepts?: (post: ShownPost, found: Found) => boolean;
 }
 
 /** A page of the posts nearby that the viewer may see and the query matches. */
@@ -20,7 +20,7 @@ export async function findPosts(
   nearby: NearbyQuery,
   { query, loose, accepts = () => true }: Search,
 ): Promise<Page<Post>> {
-  const plan = loose ? await loosePlanFor(scope, query) : planFor(scope, query);
+  const plan = loose ? await loosePlanFor(scope, nearby, query) : planFor(scope, query);
   return pageOfCandidates(scope, nearby, scanPlan(scope, nearby, plan), post => {
     const found = match(query, readText(post.title, post.description));
     return found?.loose === loose && accepts(post, found);

@@ -41,19 +41,22 @@ export interface Postgres {
   remove(): Promise<void>;
 }
 
-/** A throw-away cluster on a free local port. `settings` are `name=value` pairs. */
-export async function startPostgres(settings: string[] = []): Promise<Postgres> {
+/** A cluster on a free local port, new unless `folder` holds one. `settings` are `name=value` pairs. */
+export async function startPostgres(
+  settings: string[] = [],
+  folder = mkdtempSync(join(tmpdir(), 'giveaway-postgres-')),
+): Promise<Postgres> {
   const bin = findPostgres();
   if (!bin) throw new Error('PostgreSQL is not installed');
-  const folder = mkdtempSync(join(tmpdir(), 'giveaway-postgres-'));
   const user = process.getuid?.() === 0 ? { uid: NOBODY, gid: NOBODY } : undefined;
   if (user) chownSync(folder, user.uid, user.gid);
   const options = { ...user, cwd: folder, stdio: 'ignore' } as const;
-  execFileSync(
-    join(bin, 'initdb'),
-    ['-D', folder, '-U', 'giveaway', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync'],
-    options,
-  );
+  if (!existsSync(join(folder, 'PG_VERSION')))
+    execFileSync(
+      join(bin, 'initdb'),
+      ['-D', folder, '-U', 'giveaway', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync'],
+      options,
+    );
 
   const port = await freePort();
   const url = `postgres://giveaway@127.0.0.1:${port}/`;

@@ -1,5 +1,6 @@
 import { dictionary, isEnglish, isGerman, isGermanNoun, isName, type Language } from './dictionary';
 import { formsOf } from './forms';
+import { perWord } from './per-word';
 
 export type Split = readonly [first: string, rest: string];
 
@@ -78,7 +79,7 @@ function splitBesideUnknown(word: string): Split[] {
 }
 
 /** The ways in which a spelling is two words joined; none for a simple word. */
-export function splitsOf(word: string): Split[] {
+export const splitsOf = perWord((word): readonly Split[] => {
   if (word.length > LONGEST_COMPOUND) return [];
   const { seams, otherGerman } = dictionary();
   const forms = formsOf(word);
@@ -98,4 +99,4 @@ export function splitsOf(word: string): Split[] {
   if (forms.some(isName)) return splitIntoKnown(word, ['german'], 2);
   const splits = splitIntoKnown(word, ['english', 'german'], 2);
   return splits.length > 0 ? splits : splitBesideUnknown(word);
-}
+});

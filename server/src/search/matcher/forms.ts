@@ -1,5 +1,6 @@
 import { englishSingulars, germanSingulars } from '@giveaway/core/words';
 import { dictionary, isEnglish, isGerman, isGermanNoun, isName } from './dictionary';
+import { perWord } from './per-word';
 
 const SHORTEST_UNKNOWN_STEM = 4;
 const ENGLISH_DERIVATION = /^(.{3,}?)(?:ing|ed)$|^(.{4,})(?:en|y)$/;
@@ -19,7 +20,7 @@ function germanBases(word: string): string[] {
 }
 
 /** A spelling with the singulars that it may be the plural of. */
-export function formsOf(word: string): string[] {
+export const formsOf = perWord((word): readonly string[] => {
   if (/\d$/.test(word)) return [word];
   const english = englishSingulars(word);
   const bases = english.filter(isEnglish);
@@ -36,7 +37,7 @@ export function formsOf(word: string): string[] {
     bases.push(...guesses.filter(stem => stem.length >= SHORTEST_UNKNOWN_STEM));
   }
   return [...new Set([word, ...bases])];
-}
+});
 
 /** The word that another is derived from: "wooden" holds "wood", "Stühlchen" holds "Stuhl". */
 export function rootsOf(word: string): string[] {

@@ -1,7 +1,7 @@
-import { LRUCache } from 'lru-cache';
 import { splitsOf } from './compounds';
 import { dictionary, isEnglish, isGerman, isName, type Language } from './dictionary';
 import { formsOf, rootsOf } from './forms';
+import { perWord } from './per-word';
 import type { Token } from './tokens';
 
 /**
@@ -75,24 +75,11 @@ interface Reading {
   terms: Map<string, Term[]>;
 }
 
-const readings = new LRUCache<string, Reading>({ max: 20_000 });
-
-export function readWord(word: string): Reading {
-  let reading = readings.get(word);
-  if (!reading) {
-    const forms = formsOf(word);
-    const [english, german] = [isEnglish(word), isGerman(word)];
-    const known =
-      forms.some(form => isEnglish(form) || isGerman(form)) || splitsOf(word).length > 0;
-    reading = {
-      known,
-      lean: word.length > 2 ? Number(english) - Number(german) : 0,
-      terms: new Map(),
-    };
-    readings.set(word, reading);
-  }
-  return reading;
-}
+export const readWord = perWord((word): Reading => ({
+  known: formsOf(word).some(form => isEnglish(form) || isGerman(form)) || splitsOf(word).length > 0,
+  lean: word.length > 2 ? Number(isEnglish(word)) - Number(isGerman(word)) : 0,
+  terms: new Map(),
+}));
 
 /** Every term by which a word in a post is found. */
 export function termsOfWord(word: string, languages: readonly Language[]): Term[] {

@@ -17,7 +17,7 @@ export interface Text {
  */
 function mayBeOneWord(run: Token[]): boolean {
   const word = joined(run);
-  if ([word, ...englishSingulars(word)].some(isName)) return true;
+  if (isName(word) || englishSingulars(word).some(isName)) return true;
   if (run.slice(1).every(token => token.after === 'hyphen')) return true;
   if (run.length > 2 || run.some(token => isFiller(token.folded))) return false;
   return (

@@ -1,4 +1,5 @@
 import { fold, mergeUmlauts } from '@giveaway/core/words';
+import { perWord } from './per-word';
 
 export interface Token {
   /** Folded letter by letter; loose matches look inside this. */
@@ -28,21 +29,38 @@ export function hasSymbol(text: string): boolean {
   return HAS_SYMBOL.test(text);
 }
 
+interface Piece {
+  /** The first one's `after` holds if the piece before left nothing over. */
+  tokens: Token[];
+  /** Punctuation follows the last token. */
+  trails: boolean;
+}
+
+/** Reads what stands between two spaces. */
+const readPiece = perWord((piece): Piece => {
+  const folded = fold(piece);
+  const typed = trimPunctuation(piece);
+  const tokens: Token[] = [];
+  let end = 0;
+  for (const { 0: word, index } of folded.matchAll(TOKEN)) {
+    const gap = (end === 0 ? ' ' : '') + folded.slice(end, index);
+    const after = gap === ' ' ? 'space' : /^\p{Pd}$/u.test(gap) ? 'hyphen' : 'break';
+    tokens.push({ folded: word, spelling: mergeUmlauts(word), typed, after });
+    end = index + word.length;
+  }
+  return { tokens, trails: end === 0 || end < folded.length };
+});
+
 export function tokensOf(text: string): Token[] {
   const tokens: Token[] = [];
-  let gap = '.';
-  for (const piece of text.replaceAll('\n', ' . ').split(/\s+/)) {
-    const folded = fold(piece);
-    const typed = trimPunctuation(piece);
-    let end = 0;
-    for (const { 0: word, index } of folded.matchAll(TOKEN)) {
-      gap += folded.slice(end, index);
-      const after = gap === ' ' ? 'space' : /^\p{Pd}$/u.test(gap) ? 'hyphen' : 'break';
-      tokens.push({ folded: word, spelling: mergeUmlauts(word), typed, after });
-      end = index + word.length;
-      gap = '';
+  let broken = true;
+  for (const piece of text.replaceAll('\n', ' . ').split(/\s+/).map(readPiece)) {
+    for (const token of piece.tokens) {
+      // A copy, since a word that occurs twice is two tokens.
+      tokens.push({ ...token, after: broken ? 'break' : token.after });
+      broken = false;
     }
-    gap += `${folded.slice(end)} `;
+    broken = piece.trails;
   }
   return tokens;
 }
