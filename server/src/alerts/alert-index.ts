@@ -6,6 +6,7 @@ import {
   type Point,
 } from '@giveaway/core';
 import { sql } from 'kysely';
+import type { Tables } from '../db/database';
 import { addRows, isAmong, numbersIn, numbersOf } from '../db/index-tables';
 import { planOnce } from '../db/plan-once';
 import type { AlertRow } from '../db/tables/alerts';
@@ -47,26 +48,60 @@ function termsOf(alert: Criteria): number[] {
 }
 
 export async function indexAlerts(scope: Scope, alerts: IndexedAlert[]): Promise<void> {
-  const rows = alerts.flatMap(alert => {
+  const circles: Tables['alertCircles'][] = [];
+  const filed = new Map<string, Tables['questionTerms'][]>();
+  for (const alert of alerts) {
     const metres = alert.radiusKm * 1000;
-    const entry = {
-      question: hashTerm(JSON.stringify(QUESTION.map(column => alert[column]))),
-      alertSeq: alert.seq,
-      ...inSpace(centreOf(alert)),
-      reach: Math.round(2 * EARTH_RADIUS_MM * Math.sin(metres / EARTH_RADIUS_M / 2)),
-    };
-    const cells = GRID.cellsAround(centreOf(alert), metres);
-    return termsOf(alert).flatMap(term => cells.map(cell => ({ term, cell, ...entry })));
-  });
+    const question = hashTerm(JSON.stringify(QUESTION.map(column => alert[column])));
+    const reach = Math.round(2 * EARTH_RADIUS_MM * Math.sin(metres / EARTH_RADIUS_M / 2));
+    const terms = termsOf(alert);
+    for (const cell of GRID.cellsAround(centreOf(alert), metres)) {
+      circles.push({ question, cell, alertSeq: alert.seq, ...inSpace(centreOf(alert)), reach });
+      filed.set(
+        `${question} ${cell}`,
+        terms.map(term => ({ term, cell, question })),
+      );
+    }
+  }
+  // Having read the terms, this transaction conflicts with one that removes them as unused.
+  await scope.db
+    .selectFrom('questionTerms')
+    .select(row => row.fn.countAll().as('count'))
+    .where(
+      isAmong(scope.engine, sql`question`, [...new Set(circles.map(circle => circle.question))]),
+    )
+    .where(isAmong(scope.engine, sql`cell`, [...new Set(circles.map(circle => circle.cell))]))
+    .execute();
   await addRows(
     scope,
-    'alertTerms',
-    rows.sort((one, other) => one.term - other.term),
+    'questionTerms',
+    [...filed.values()].flat().sort((one, other) => one.term - other.term),
+  );
+  await addRows(
+    scope,
+    'alertCircles',
+    circles.sort((one, other) => one.question - other.question),
   );
 }
 
+/** A question's terms go with the last alert that asks it there. */
 export async function unindexAlert({ db }: Scope, alertSeq: number): Promise<void> {
-  await db.deleteFrom('alertTerms').where('alertSeq', '=', alertSeq).execute();
+  const circles = await db
+    .deleteFrom('alertCircles')
+    .where('alertSeq', '=', alertSeq)
+    .returning(['question', 'cell'])
+    .execute();
+  for (const asked of circles) {
+    const others = db
+      .selectFrom('alertCircles')
+      .select('alertSeq')
+      .where(row => row.and(asked));
+    await db
+      .deleteFrom('questionTerms')
+      .where(row => row.and(asked))
+      .where(row => row.not(row.exists(others)))
+      .execute();
+  }
 }
 
 /** Every enabled alert that matches the post, by its `seq`, whoever owns it. */
@@ -83,26 +118,31 @@ export async function matchingAlerts(
   ]);
   const point = approxPointOf(post);
   const { x, y, z } = inSpace(point);
+  const cell = GRID.cellOf(point);
+  const asked = db
+    .selectFrom('questionTerms')
+    .select('question')
+    .where(isAmong(engine, sql`term`, [...terms].map(hashTerm)))
+    .where('cell', '=', cell);
   const inReach = db
-    .selectFrom('alertTerms')
+    .selectFrom('alertCircles')
     .select(row => row.fn.min('alertSeq').as('firstSeq'))
     .select(numbersOf('alertSeq').as('seqs'))
-    .where(isAmong(engine, sql`term`, [...terms].map(hashTerm)))
-    .where('cell', '=', GRID.cellOf(point))
+    .where('question', 'in', asked)
+    .where('cell', '=', cell)
     .where(
       sql<boolean>`(x - ${x}) * (x - ${x}) + (y - ${y}) * (y - ${y}) + (z - ${z}) * (z - ${z}) <= reach * reach`,
     )
-    .groupBy(['term', 'question']);
+    .groupBy('question');
   const questions = await db
     .selectFrom(inReach.as('asked'))
     .innerJoin('alerts', 'alerts.seq', 'asked.firstSeq')
-    .select(['asked.firstSeq', 'asked.seqs', ...QUESTION])
+    .select(['asked.seqs', ...QUESTION])
     .modifyEnd(planOnce)
     .execute();
 
   const matching = new Map<number, Found>();
-  // A question comes once for each of its terms that the post has.
-  for (const question of new Map(questions.map(row => [row.firstSeq, row])).values()) {
+  for (const question of questions) {
     const found = answer(question, post, text);
     if (found) for (const seq of numbersIn(question.seqs)) matching.set(seq, found);
   }

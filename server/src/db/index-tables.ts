@@ -13,12 +13,12 @@ interface Connection {
   engine: Engine;
 }
 
-type IndexTable = 'postTerms' | 'wordPieces' | 'alertTerms';
+type IndexTable = 'postTerms' | 'wordPieces' | 'questionTerms' | 'alertCircles';
 
 /** A table of whole numbers that is read by its key alone, so SQLite stores nothing but that. */
 export function indexTable(
   { db, engine }: Migrating,
-  name: IndexTable,
+  name: string,
   key: string[],
   others: string[] = [],
 ): CreateTableBuilder<string, string> {

@@ -13,7 +13,8 @@ import { createSharing } from './migrations/10-sharing';
 import { createPlaces } from './migrations/11-places';
 import { createTrust } from './migrations/12-trust';
 import { indexPostsByKind } from './migrations/13-posts-by-kind';
-import { createRates } from './migrations/16-rates';
+import { createRates } from './migrations/14-rates';
+import { separateQuestions } from './migrations/15-alert-questions';
 
 /** A released migration never changes; add a new one below it. */
 const steps = {
@@ -30,7 +31,8 @@ const steps = {
   '11-places': createPlaces,
   '12-trust': createTrust,
   '13-posts-by-kind': indexPostsByKind,
-  '16-rates': createRates,
+  '14-rates': createRates,
+  '15-alert-questions': separateQuestions,
 };
 
 export async function migrate<Tables>(db: Kysely<Tables>, engine: Engine): Promise<void> {

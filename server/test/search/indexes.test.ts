@@ -15,11 +15,8 @@ const DATE_LINE = { lat: -16.8, lng: 179.99 };
 const around = centre =>
   fc.tuple(fc.nat(30_000), fc.nat(359)).map(([metres, bearing]) => travel(centre, metres, bearing));
 
-/** More posts than one person may publish, so they go straight into the table. */
-async function townWithPosts(centre, count: number) {
-  const town = await openTown();
-  const [owner, viewer] = [await town.signUp(), await town.signUp({ home: centre })];
-  const drafts = fc.sample(
+const anyDrafts = (centre, count: number) =>
+  fc.sample(
     fc.record({
       title: texts,
       description: texts,
@@ -28,16 +25,21 @@ async function townWithPosts(centre, count: number) {
     }),
     { seed: SEED, numRuns: count },
   );
+
+/** More posts than one person may publish, so they go straight into the table. */
+async function townWithPosts(centre, drafts) {
+  const town = await openTown();
+  const [owner, viewer] = [await town.signUp(), await town.signUp({ home: centre })];
   const posts = await town.ctx.transact(async tx => {
     const rows = await tx.db
       .insertInto('posts')
       .values(
         drafts.map(({ place, ...draft }) => ({
+          category: 'other',
           ...draft,
           ...placeColumns(place, () => 0.5),
           id: randomUUID(),
           ownerId: owner.id,
-          category: 'other',
           photoKeys: '[]',
           status: 'active',
           listed: 1,
@@ -62,17 +64,18 @@ async function townWithPosts(centre, count: number) {
 const isWithin = (centre, radiusKm, post) =>
   metresBetween(centre, approxPointOf(post)) <= radiusKm * 1000;
 
-it('searches exactly what a plain scan finds, and never less than the plain rule', async () => {
-  const { viewer, posts } = await townWithPosts(TOWN_CENTRE, 900);
-  async function search(query) {
-    const ids: string[] = [];
-    for (let cursor; cursor !== null;) {
-      const page = await viewer.call('feed', { query: { ...query, cursor } });
-      ids.push(...page.items.map(post => post.id));
-      cursor = page.nextCursor;
-    }
-    return ids;
+async function search(viewer, query) {
+  const ids: string[] = [];
+  for (let cursor; cursor !== null;) {
+    const page = await viewer.call('feed', { query: { ...query, cursor } });
+    ids.push(...page.items.map(post => post.id));
+    cursor = page.nextCursor;
   }
+  return ids;
+}
+
+it('searches exactly what a plain scan finds, and never less than the plain rule', async () => {
+  const { viewer, posts } = await townWithPosts(TOWN_CENTRE, anyDrafts(TOWN_CENTRE, 900));
   const keywords = keywordsFrom(posts.map(post => post.title)).filter(
     q => readQuery(q).keywords.length > 0,
   );
@@ -90,8 +93,8 @@ it('searches exactly what a plain scan finds, and never less than the plain rule
         const query = readQuery(q);
         const scan = loose =>
           nearby.filter(post => match(query, post.text)?.loose === loose).map(post => post.id);
-        const proper = await search({ q, radiusKm, type });
-        const loose = await search({ q, radiusKm, type, loose: true });
+        const proper = await search(viewer, { q, radiusKm, type });
+        const loose = await search(viewer, { q, radiusKm, type, loose: true });
         expect(proper).toEqual(scan(false));
         expect(loose).toEqual(scan(true));
         const plain = nearby.filter(post => specFinds(q, `${post.title}\n${post.description}`));
@@ -105,10 +108,65 @@ it('searches exactly what a plain scan finds, and never less than the plain rule
   expect(Math.min(totals.proper, totals.loose)).toBeGreaterThan(500);
 });
 
+it('finds old and rare results behind long lists of common words', async () => {
+  const consonants = [...'bdfghklmnprstw'];
+  const holders = consonants.flatMap(one => consonants.map(other => `${one}aqxa${other}um`));
+  const places = fc.sample(around(TOWN_CENTRE), { seed: SEED, numRuns: 1500 });
+  const drafts = places.map((place, index) => ({
+    place,
+    type: index % 3 ? 'give' : 'lend',
+    category: index % 7 ? 'other' : 'garden',
+    title: index % 97 ? ['Blue vase', 'Oak shelves'][index % 2] : 'Blue shelf',
+    // The newest 1,400 hold "qx" too seldom to fill a page.
+    description:
+      index < 98 ? `${holders[index]} ${holders[index + 98]}` : index % 200 ? '' : 'aqxa',
+  }));
+  const { viewer, posts } = await townWithPosts(TOWN_CENTRE, drafts);
+  const kind = { type: 'lend', category: 'garden' };
+  for (const { q = '', radiusKm = 50, loose = false, ...filters } of [
+    { q: 'blue shelf' },
+    { q: 'blue shelf', radiusKm: 15 },
+    { q: 'oak', radiusKm: 15, type: 'lend' },
+    { q: 'qx', loose: true },
+    { q: 'qx vase', loose: true },
+    { q: 'vase', ...kind },
+    { radiusKm: 10, ...kind },
+    kind,
+  ]) {
+    const expected = posts.filter(
+      post =>
+        isWithin(TOWN_CENTRE, radiusKm, post) &&
+        Object.entries(filters).every(([field, value]) => post[field] === value) &&
+        match(readQuery(q), post.text)?.loose === loose,
+    );
+    expect(expected.length).toBeGreaterThan(3);
+    expect(await search(viewer, { q, radiusKm, loose, ...filters }), q).toEqual(
+      expected.map(post => post.id),
+    );
+  }
+});
+
+it('keeps a question filed while anyone asks it, also when one leaves as another comes', async () => {
+  const town = await openTown();
+  let [leaver, comer] = [await town.signUp(), await town.signUp()];
+  const filed = () => town.ctx.db.selectFrom('questionTerms').selectAll().execute();
+  const ask = person => person.call('createAlert', { body: { keywords: 'bike' } });
+  let alert = await ask(leaver);
+  const terms = await filed();
+  expect(terms.length).toBeGreaterThan(1);
+  for (let round = 0; round < 25; round++) {
+    [alert] = await Promise.all([ask(comer), leaver.call('deleteAlert', { params: alert })]);
+    expect(await filed()).toHaveLength(terms.length);
+    [leaver, comer] = [comer, leaver];
+  }
+  await leaver.call('deleteAlert', { params: alert });
+  expect(await filed()).toEqual([]);
+});
+
 it.each([TOWN_CENTRE, DATE_LINE])(
   'finds exactly the alerts that a plain scan finds, near %o',
   async centre => {
-    const { town, viewer, posts } = await townWithPosts(centre, 80);
+    const { town, viewer, posts } = await townWithPosts(centre, anyDrafts(centre, 80));
     const drafts = fc.sample(
       fc.record({
         keywords: keywordsFrom(posts.map(post => post.title)).filter(

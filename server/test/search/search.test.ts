@@ -95,7 +95,8 @@ it('indexes posts and alerts again after an upgrade of the matcher', async () =>
   await giver.post({ title: 'Green couch' });
   await watch({ keywords: 'bike' });
   await town.settle();
-  for (const table of ['postTerms', 'alertTerms']) await town.ctx.db.deleteFrom(table).execute();
+  for (const table of ['postTerms', 'questionTerms', 'alertCircles'])
+    await town.ctx.db.deleteFrom(table).execute();
   await town.ctx.db.updateTable('indexVersions').set({ version: 'earlier' }).execute();
 
   await town.restart();

@@ -28,12 +28,12 @@ export type AlertRow = Selectable<AlertsTable>;
 
 export interface AlertTables {
   alerts: AlertsTable;
-  /** Enabled alerts by term and area. */
-  alertTerms: {
-    term: number;
-    cell: number;
-    /** A hash that is the same for all alerts that ask the same, wherever they are. */
+  /** What is asked in an area. `question` is a hash that all alerts share that ask the same. */
+  questionTerms: { term: number; cell: number; question: number };
+  /** The enabled alerts that ask a question in an area. */
+  alertCircles: {
     question: number;
+    cell: number;
     alertSeq: number;
     /** The centre, in millimetres from the Earth's, and the radius as a straight line. */
     x: number;
