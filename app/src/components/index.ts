@@ -7,6 +7,7 @@ export { CountBadge } from './CountBadge';
 export { DateField } from './DateField';
 export { Field, useInputStyles } from './Field';
 export { FloatingButton } from './FloatingButton';
+export { GrowingInput } from './GrowingInput';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { IconDisc } from './IconDisc';

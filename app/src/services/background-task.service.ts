@@ -1,6 +1,7 @@
 import * as BackgroundTask from 'expo-background-task';
 import * as TaskManager from 'expo-task-manager';
 import { useSession } from '../stores/session.store';
+import { useSettings } from '../stores/settings.store';
 import { api } from './api';
 import { sendUnsent } from './chat';
 import { sendDrafts } from './outbox';
@@ -17,7 +18,10 @@ const INTERVAL_MINUTES = 15;
 async function catchUp(): Promise<void> {
   // The system may start the app for this task alone, with nothing loaded yet. A keychain that
   // cannot be read ends the run here, before a call without the token would end the session.
-  if (!useSession.getState().me && (await loadToken())) await restoreSession();
+  if (!useSession.getState().me) {
+    await useSettings.persist.rehydrate();
+    if (await loadToken()) await restoreSession();
+  }
   const { me } = useSession.getState();
   if (!me) return;
   // This call also tells the queues that the server can be reached again.

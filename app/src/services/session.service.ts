@@ -43,10 +43,8 @@ async function enter(me: Me): Promise<void> {
 
 /** Loads what the device remembers. It asks the server only where a cookie might be all there is. */
 export async function restoreSession(): Promise<void> {
-  const [, mayBeSignedIn] = await Promise.all([
-    useSettings.persist.rehydrate(),
-    loadToken().catch(() => false),
-  ]);
+  await useSettings.persist.rehydrate();
+  const mayBeSignedIn = await loadToken().catch(() => false);
   // Last, since a call for `me` that went out without the token would end the session.
   await useSession.persist.rehydrate();
   const me = useSession.getState().me ?? (mayBeSignedIn && (await api('getMe').catch(() => null)));

@@ -1,17 +1,22 @@
 import * as Keychain from 'react-native-keychain';
+import { useSettings } from '../stores/settings.store';
 
 const service = 'giveaway.session';
 let token: string | null = null;
 
-/** Resolves to whether there may be a session. */
+// iOS keeps the keychain when the app is deleted, but not the choice of server. The entry names its
+// server, so that a new install does not show one server's token to another.
+const issuer = (): string => useSettings.getState().serverUrl ?? 'session';
+
+/** Resolves to whether there may be a session. Load the settings first. */
 export async function loadToken(): Promise<boolean> {
   const stored = await Keychain.getGenericPassword({ service });
-  token = stored ? stored.password : null;
+  token = stored && stored.username === issuer() ? stored.password : null;
   return token !== null;
 }
 
 export async function saveToken(value: string): Promise<void> {
-  await Keychain.setGenericPassword('session', value, {
+  await Keychain.setGenericPassword(issuer(), value, {
     service,
     // The background task needs it while the phone may be locked.
     accessible: Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,

@@ -3,6 +3,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Config from 'react-native-config';
 import * as Keychain from 'react-native-keychain';
 import { serverUrl } from '../../src/services/api';
+import { authHeaders, loadToken, saveToken } from '../../src/services/token.service';
+import { useSettings } from '../../src/stores/settings.store';
 import { neighbour, newEmail, openApp, press, server, setConnected, user } from '../support/app';
 
 async function askForCode(email) {
@@ -85,4 +87,12 @@ test('the server can be changed, but only to one that answers', async () => {
 test('a built-in address that ends in a slash is the same server', () => {
   Config.SERVER_URL = 'https://giveaway.example.org/ ';
   expect(serverUrl()).toBe('https://giveaway.example.org');
+});
+
+test('a token that outlives the app in the keychain is not shown to another server', async () => {
+  useSettings.setState({ serverUrl: 'https://other.example.org' });
+  await saveToken('theirs');
+  expect(await loadToken()).toBe(true);
+  useSettings.setState({ serverUrl: null });
+  expect([await loadToken(), authHeaders()]).toEqual([false, {}]);
 });

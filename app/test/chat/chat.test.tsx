@@ -6,6 +6,7 @@ import {
   chatting,
   openApp,
   press,
+  pressHardwareBack,
   setConnected,
   user,
   writeMessage,
@@ -69,6 +70,19 @@ test('the message field has no set height, with which it would not grow on iOS',
   await openApp({ as: ben, at: `/chats/${id}` });
   const { multiline, style } = (await screen.findByLabelText('Message')).props;
   expect([multiline, StyleSheet.flatten(style).height]).toEqual([true, undefined]);
+});
+
+test('going back with typed text asks first, also by Android’s own button', async () => {
+  const { ben, id } = await chatting();
+  await openApp({ as: ben, at: `/chats/${id}` });
+  await user.paste(await screen.findByLabelText('Message'), 'Half a thought');
+  await pressHardwareBack();
+  await answerDialog('Keep editing');
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Half a thought');
+
+  await pressHardwareBack();
+  await answerDialog('Discard');
+  expect(await screen.findByLabelText('Search nearby')).toBeOnTheScreen();
 });
 
 test('the giver reserves from the chat, hands over and rates', async () => {

@@ -8,8 +8,15 @@ import {
 } from '@giveaway/core';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Chip, ChipRow, IconButton, InlineError, Row, useInputStyles } from '../../components';
-import { GrowingInput } from '../../components/GrowingInput';
+import {
+  Chip,
+  ChipRow,
+  GrowingInput,
+  IconButton,
+  InlineError,
+  Row,
+  useInputStyles,
+} from '../../components';
 import { PhotoSheet } from '../../components/photos';
 import { useDiscardGuard } from '../../libs/hooks/useDiscardGuard';
 import { useT } from '../../libs/i18n';
