@@ -47,7 +47,7 @@ export async function newestInCells(
     engine === 'sqlite'
       ? sql<LocatedPost>`select ${columns} from posts indexed by ${sql.id(`posts_${index}`)}
           where ${cell} in (select value from json_each(${JSON.stringify(scan.cells)})) ${rest}
-          order by seq desc limit ${sql.lit(scan.count)}`
+          order by seq desc limit ${sql.lit(scan.count)} ${planOnce}`
       : sql<LocatedPost>`select newest.* from unnest(${scan.cells}::bigint[]) as wanted(cell),
           lateral (select ${columns} from posts where ${cell} between wanted.cell and wanted.cell ${rest}
             order by ${cell}, seq desc limit ${sql.lit(scan.count)}) as newest

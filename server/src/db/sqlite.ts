@@ -9,9 +9,13 @@ import {
   type DatabaseConnection,
   type Dialect,
   type SqliteDatabase,
+  type SqliteStatement,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Database, Tables } from './database';
+import { PLAN_ONCE_MARK } from './plan-once';
+
+const CACHE_KB = 64_000;
 
 class EagerDriver extends SqliteDriver {
   constructor(
@@ -39,10 +43,30 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
+/** Rows that are built here, from arrays, are quicker to make and to read than the driver's. */
+function withQuickRows(statement: Sqlite.Statement): SqliteStatement {
+  const names = statement.columns().map(column => column.name);
+  const blank = Object.fromEntries(names.map(name => [name, null]));
+  const toRow = (values: unknown[]): unknown => {
+    const row: Record<string, unknown> = { ...blank };
+    names.forEach((name, index) => (row[name] = values[index]));
+    return row;
+  };
+  return {
+    reader: true,
+    all: parameters => (statement.raw(true).all(parameters) as unknown[][]).map(toRow),
+    iterate: parameters => statement.raw(false).iterate(parameters),
+    run: parameters => statement.run(parameters),
+  };
+}
+
 function withStatementCache(sqlite: Sqlite.Database): SqliteDatabase {
-  const statements = new LRUCache<string, Sqlite.Statement>({
+  const statements = new LRUCache<string, SqliteStatement>({
     max: 500,
-    memoMethod: text => sqlite.prepare(text),
+    memoMethod: text => {
+      const statement = sqlite.prepare(text);
+      return text.endsWith(PLAN_ONCE_MARK) ? withQuickRows(statement) : statement;
+    },
   });
   return { prepare: text => statements.memo(text), close: () => sqlite.close() };
 }
@@ -54,6 +78,7 @@ export function openSqlite(file: string): Database {
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
   sqlite.pragma('secure_delete = ON');
+  sqlite.pragma(`cache_size = -${CACHE_KB}`);
 
   const config = { database: withStatementCache(sqlite) };
   const standard = new SqliteDialect(config);
