@@ -25,9 +25,9 @@ export async function registerSystem({ ctx, fastify, route }: Api): Promise<void
       reply.sendFile(`assets/${request.params['*']}`, { immutable: true, maxAge: '365d' }),
   );
   fastify.setNotFoundHandler((request, reply) => {
-    const opensScreen = request.method === 'GET' && !/^\/(api|assets)\//.test(request.url);
-    if (!opensScreen || !request.headers.accept?.includes('text/html'))
-      throw new ApiError('not_found');
+    // Judged by the path, since the programs that draw link previews do not ask for HTML.
+    const opensScreen = !/^\/(api|assets)\/|^[^?]*\./.test(request.url);
+    if (!opensScreen || !['GET', 'HEAD'].includes(request.method)) throw new ApiError('not_found');
     return reply.sendFile('index.html');
   });
 }
