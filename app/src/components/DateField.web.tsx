@@ -27,7 +27,7 @@ export function DateField({
         max={withTime ? '9999-12-31T00:00' : '9999-12-31'}
         onChange={({ target }) => onChange(target.value ? fromInput(target.value) : null)}
         style={{
-          font: '16px system-ui, sans-serif',
+          font: '16px -apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
           padding: space.lg,
           borderRadius: radius.card,
           border: `1px solid ${field.error ? colors.error : colors.edge}`,

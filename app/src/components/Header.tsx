@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useLargeText } from '../libs/hooks/useLargeText';
 import { useT } from '../libs/i18n';
 import { makeStyles, size, space } from '../libs/theme';
 import { IconButton } from './IconButton';
@@ -29,7 +30,7 @@ export function Header({ title, onBack, left, actions }: HeaderProps): ReactElem
         role="heading"
         variant="header"
         center
-        numberOfLines={1}
+        numberOfLines={useLargeText() ? 2 : 1}
         maxFontSizeMultiplier={1.5}
         style={styles.title}
       >

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { useLargeText } from '../libs/hooks/useLargeText';
 import { makeStyles, radius, space } from '../libs/theme';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -26,11 +27,12 @@ interface RowCardProps {
 export function RowCard(props: RowCardProps): ReactElement {
   const { leading, title, status, detail, onPress, trailing, children } = props;
   const styles = useStyles();
+  const lines = useLargeText() ? 4 : 2;
   const summary = (
     <>
       {leading}
       <Column grow style={styles.lines}>
-        <Text variant="cardTitle" numberOfLines={2}>
+        <Text variant="cardTitle" numberOfLines={lines}>
           {title}
         </Text>
         {!!status && (
@@ -39,7 +41,7 @@ export function RowCard(props: RowCardProps): ReactElement {
           </Text>
         )}
         {!!detail && (
-          <Text variant="secondary" numberOfLines={2}>
+          <Text variant="secondary" numberOfLines={lines}>
             {detail}
           </Text>
         )}

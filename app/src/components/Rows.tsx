@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, Switch } from 'react-native';
+import { useLargeText } from '../libs/hooks/useLargeText';
 import { size, space, useColors, type ColorName } from '../libs/theme';
 import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
@@ -34,10 +35,15 @@ interface MenuRowProps extends RowProps {
 }
 
 export function MenuRow({ onPress, value, badge = 0, danger, ...row }: MenuRowProps): ReactElement {
+  const valueBelow = useLargeText() && !row.hint;
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
-      <RowLabel {...row} color={danger ? 'error' : undefined} />
-      {!!value && (
+      <RowLabel
+        {...row}
+        hint={valueBelow ? value : row.hint}
+        color={danger ? 'error' : undefined}
+      />
+      {!!value && !valueBelow && (
         <Text variant="callout" color="muted" style={styles.value}>
           {value}
         </Text>

@@ -26,7 +26,7 @@ export function SearchField({ label, ...input }: SearchFieldProps): ReactElement
         autoCapitalize="none"
         autoCorrect={false}
         {...input}
-        style={styles.input}
+        style={[styles.input, input.value === '' && styles.empty]}
       />
       <View style={styles.lens}>
         <Icon name="magnify" size={22} color="muted" />
@@ -54,6 +54,7 @@ const useStyles = makeStyles(colors => ({
     backgroundColor: colors.card,
     color: colors.title,
   },
+  empty: { paddingRight: space.sm },
   lens: { position: 'absolute', left: space.md, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 }));

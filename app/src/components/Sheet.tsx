@@ -92,5 +92,10 @@ const useStyles = makeStyles(colors => ({
     paddingBottom: space.lg,
     gap: space.md,
   },
-  footer: { paddingHorizontal: space.xl, paddingBottom: space.lg, gap: space.sm },
+  footer: {
+    paddingHorizontal: space.xl,
+    paddingTop: space.sm,
+    paddingBottom: space.lg,
+    gap: space.sm,
+  },
 }));

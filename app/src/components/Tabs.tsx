@@ -1,7 +1,9 @@
-import type { ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { makeStyles, readable, space } from '../libs/theme';
+import { useT } from '../libs/i18n';
+import { makeStyles, readable, size, space } from '../libs/theme';
 import { CountBadge } from './CountBadge';
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -11,40 +13,67 @@ interface TabsProps<Key extends string> {
   onChange: (key: Key) => void;
 }
 
+/** Tabs that do not fit scroll sideways, with an arrow to say so. */
 export function Tabs<Key extends string>({ tabs, value, onChange }: TabsProps<Key>): ReactElement {
   const styles = useStyles();
+  const t = useT();
+  const scroller = useRef<ScrollView>(null);
+  const [{ shown, whole, passed }, setWidths] = useState({ shown: 0, whole: 0, passed: 0 });
+  const measure = (change: object): void => setWidths(widths => ({ ...widths, ...change }));
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
+    <View
       style={styles.bar}
-      contentContainerStyle={styles.fill}
+      onLayout={({ nativeEvent }) => measure({ shown: nativeEvent.layout.width })}
     >
-      <View role="tablist" style={[styles.fill, styles.list]}>
-        {tabs.map(({ key, label, badge = 0 }) => (
-          <Touchable
-            key={key}
-            role="tab"
-            aria-selected={key === value}
-            onPress={() => onChange(key)}
-            style={[styles.fill, styles.tab, key === value && styles.selected]}
-          >
-            <Text variant="cardTitle" color={key === value ? 'title' : 'muted'}>
-              {label}
-            </Text>
-            <CountBadge count={badge} />
-          </Touchable>
-        ))}
-      </View>
-    </ScrollView>
+      <ScrollView
+        ref={scroller}
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) => measure({ passed: nativeEvent.contentOffset.x })}
+        onContentSizeChange={width => measure({ whole: width })}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.fill}
+      >
+        <View role="tablist" style={[styles.fill, styles.list]}>
+          {tabs.map(({ key, label, badge = 0 }) => (
+            <Touchable
+              key={key}
+              role="tab"
+              aria-selected={key === value}
+              onPress={() => onChange(key)}
+              onLayout={({ nativeEvent }) => {
+                if (key === value)
+                  scroller.current?.scrollTo({
+                    x: nativeEvent.layout.x - size.header,
+                    animated: false,
+                  });
+              }}
+              style={[styles.fill, styles.tab, key === value && styles.selected]}
+            >
+              <Text variant="cardTitle" color={key === value ? 'title' : 'muted'}>
+                {label}
+              </Text>
+              <CountBadge count={badge} />
+            </Touchable>
+          ))}
+        </View>
+      </ScrollView>
+      {shown > 0 && whole - shown - passed > space.md && (
+        <IconButton
+          icon="chevron-right"
+          label={t('common.moreTabs')}
+          onPress={() => scroller.current?.scrollToEnd()}
+        />
+      )}
+    </View>
   );
 }
 
 const useStyles = makeStyles(colors => ({
   bar: {
     ...readable,
-    flexGrow: 0,
-    flexShrink: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
     borderBottomWidth: 1,
     borderColor: colors.divider,
   },

@@ -18,7 +18,7 @@ export const myPosts = defineTexts(
     },
     status: {
       reserved: 'Reserved',
-      pickup: 'Pickup {{time}}',
+      pickup: 'Pickup: {{time}}',
       lent: 'Lent out',
       done: 'Done',
       hidden: 'Hidden from neighbours',
@@ -76,7 +76,7 @@ export const myPosts = defineTexts(
     },
     status: {
       reserved: 'Reserviert',
-      pickup: 'Abholung {{time}}',
+      pickup: 'Abholung: {{time}}',
       lent: 'Verliehen',
       done: 'Erledigt',
       hidden: 'Für andere ausgeblendet',

@@ -51,7 +51,7 @@ export const safety = defineTexts(
       unsafe: 'Gefährlich',
       other: 'Etwas anderes',
     },
-    details: 'Erzähl uns mehr (freiwillig)',
+    details: 'Erzähl uns mehr (optional)',
     detailsHint: 'Das liest nur die Moderation. Die Person erfährt nie, wer sie gemeldet hat.',
     send: 'Meldung senden',
     sentTitle: 'Danke. Deine Meldung wurde gesendet.',

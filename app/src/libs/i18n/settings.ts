@@ -54,7 +54,7 @@ export const settings = defineTexts(
     ratings: 'Erhaltene Bewertungen',
     home: 'Zuhause und Umkreis',
     saved: 'Gespeichert',
-    notifications: 'Benachrichtigungen',
+    notifications: 'Mitteilungen',
     prefs: {
       chat: 'Chat-Nachrichten',
       alerts: 'Treffer für Suchaufträge',

@@ -2,8 +2,16 @@ import type { Conversation } from '@giveaway/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, Column, CountBadge, PostThumb, Row, Text, Touchable } from '../../components';
-import { formatAge } from '../../libs/format';
+import {
+  Card,
+  Column,
+  CountBadge,
+  NameAndAge,
+  PostThumb,
+  Row,
+  Text,
+  Touchable,
+} from '../../components';
 import { useT } from '../../libs/i18n';
 import { keepConversation } from '../../services/chat';
 import { useUnsent } from '../../stores/unsent.store';
@@ -36,12 +44,7 @@ export function ChatRow({ conversation }: { conversation: Conversation }): React
       <Card style={styles.card}>
         <PostThumb post={{ photoKeys: post.photoKey ? [post.photoKey] : [] }} size={64} />
         <Column grow style={styles.lines}>
-          <Row>
-            <Text variant="cardTitle" numberOfLines={1} style={styles.grow}>
-              {name}
-            </Text>
-            {!!lastMessageAt && <Text variant="caption">{formatAge(lastMessageAt)}</Text>}
-          </Row>
+          <NameAndAge name={name} at={lastMessageAt} />
           <Text variant="secondary" color="text" numberOfLines={1}>
             {title}
           </Text>

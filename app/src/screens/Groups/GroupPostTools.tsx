@@ -1,7 +1,7 @@
 import type { Post } from '@giveaway/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Button, Column, confirm, InlineError, MenuRow, toast } from '../../components';
+import { Column, confirm, InlineError, MenuRow, toast } from '../../components';
 import { useT } from '../../libs/i18n';
 import { useApiMutation, useApiQuery } from '../../services/api';
 import { useMe } from '../../stores/session.store';
@@ -30,20 +30,14 @@ function Tools({ post, groupId }: { post: Post; groupId: string }): ReactElement
   }
 
   return (
-    <Column gap="sm">
+    <Column>
       <MenuRow
         icon="lock-outline"
         label={t('groups.onlyFor', { name: group.name })}
         onPress={() => navigation.navigate('Group', { groupId })}
       />
       {group.adminIds.includes(me.id) && post.ownerId !== me.id && (
-        <Button
-          small
-          variant="danger"
-          label={t('groups.hide')}
-          busy={hide.isPending}
-          onPress={askAndHide}
-        />
+        <MenuRow danger icon="eye-off-outline" label={t('groups.hide')} onPress={askAndHide} />
       )}
       <InlineError error={hide.error} />
     </Column>

@@ -27,7 +27,9 @@ function LeaveButton({ group: { id, name } }: { group: Group }): ReactElement {
     <>
       <Button
         small
-        variant="outline"
+        variant="text"
+        icon="logout"
+        style={{ alignSelf: 'flex-end' }}
         label={t('groups.leave')}
         busy={leave.isPending}
         onPress={askAndLeave}

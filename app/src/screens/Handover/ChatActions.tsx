@@ -1,7 +1,9 @@
 import type { Conversation, Post } from '@giveaway/core';
 import { useState, type ReactElement } from 'react';
+import { ButtonRow } from '../../components';
+import { useIsCramped } from '../../libs/hooks/useIsCramped';
 import { useT } from '../../libs/i18n';
-import { ButtonRow } from './ButtonRow';
+import { useApiList } from '../../services/api';
 import { CollectedCheck } from './CollectedCheck';
 import { HandoverSheet } from './HandoverSheet';
 import { ReserveSheet } from './ReserveSheet';
@@ -27,17 +29,28 @@ function OwnerSteps({ post, conversation: { partner, standing } }: ChatActionsPr
   const finish = { label: finishLabel(post), onPress: () => setSheet('finish') };
   // Someone offering what I want is not waiting in a queue: all that is left is to get it.
   const showsFinish = isChosen || post.type === 'wanted';
+  // Beside a proposal, reserving would pass for accepting, yet hold only one of the two things.
+  const proposed = useApiList(
+    'swapProposals',
+    { params: { id: post.id } },
+    { enabled: post.type === 'swap' },
+  ).items.some(({ proposer, status }) => proposer.id === partner.id && status === 'pending');
+  // The post's own page has the same steps, and here the messages come first.
+  const cramped = useIsCramped();
   return (
     <>
       {isChosen && handover?.askIfCollected ? (
         <CollectedCheck post={post} handover={handover} />
       ) : (
-        <ButtonRow
-          buttons={[
-            (isChosen || !showsFinish) && reserve,
-            showsFinish && { ...finish, variant: 'primary' },
-          ]}
-        />
+        !cramped &&
+        (isChosen || !proposed) && (
+          <ButtonRow
+            buttons={[
+              (isChosen || !showsFinish) && reserve,
+              showsFinish && { ...finish, variant: 'primary' },
+            ]}
+          />
+        )
       )}
       {sheet === 'reserve' && <ReserveSheet post={post} person={partner} onClose={close} />}
       <HandoverSheet

@@ -1,9 +1,8 @@
 import type { Handover, Post } from '@giveaway/core';
 import { useState, type ReactElement } from 'react';
-import { Banner, InlineError } from '../../components';
+import { Banner, ButtonRow, InlineError } from '../../components';
 import { formatDayTime } from '../../libs/format';
 import { useT } from '../../libs/i18n';
-import { ButtonRow } from './ButtonRow';
 import { NoShowSheet } from './NoShowSheet';
 import { ReserveSheet } from './ReserveSheet';
 import { useFinish } from './useHandover';

@@ -1,11 +1,11 @@
 import type { Handover, Post } from '@giveaway/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { Banner, Button, Text } from '../../components';
+import { Banner, Button, ButtonRow, Text } from '../../components';
 import { formatDayTime } from '../../libs/format';
 import { useT } from '../../libs/i18n';
 import { useMe } from '../../stores/session.store';
-import { ButtonRow } from './ButtonRow';
+import { useDealButton } from '../Swaps/useDealButton';
 import { CollectedCheck } from './CollectedCheck';
 import { ContactButton } from './ContactButton';
 import { HandoverSheet } from './HandoverSheet';
@@ -29,6 +29,7 @@ function VisitorActions({ post, handover }: ActionsProps): ReactElement {
   const t = useT();
   const { navigate } = useNavigation();
   const withdraw = useEndReservation(post, 'withdraw');
+  const deal = useDealButton(post);
   const isChosen = post.reservedForId !== null;
   const conversationId = handover?.conversationId;
   const chat = conversationId && {
@@ -46,6 +47,7 @@ function VisitorActions({ post, handover }: ActionsProps): ReactElement {
     );
   }
   const isOpen = post.status === 'active';
+  const second = deal && ({ small: true, variant: 'outline' } as const);
   return (
     <>
       {!isOpen && !isChosen && (
@@ -53,10 +55,11 @@ function VisitorActions({ post, handover }: ActionsProps): ReactElement {
           {t(post.status === 'done' ? 'handover.gone' : 'handover.taken')}
         </Text>
       )}
+      {deal && <Button {...deal} />}
       {chat ? (
-        <Button {...chat} variant={isOpen ? 'primary' : 'outline'} />
+        <Button {...chat} variant={isOpen ? 'primary' : 'outline'} {...second} />
       ) : (
-        isOpen && <ContactButton post={post} />
+        isOpen && <ContactButton post={post} {...second} />
       )}
     </>
   );

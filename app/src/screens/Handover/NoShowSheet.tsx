@@ -46,39 +46,7 @@ export function NoShowSheet({
   const replaces = post.reservedForId ?? undefined;
 
   return (
-    <Sheet
-      visible
-      title={t('handover.noShow.title')}
-      onClose={onClose}
-      footer={
-        <>
-          <InlineError error={passOn.error ?? release.error} />
-          {next && (
-            <Button
-              label={t('handover.reserve.person', { name: nextName })}
-              busy={passOn.isPending}
-              onPress={() =>
-                passOn.mutate({ params, body: { userId: next.user.id, replaces, noShow } })
-              }
-            />
-          )}
-          <Button
-            variant={next ? 'outline' : 'primary'}
-            label={t('handover.noShow.release')}
-            busy={release.isPending}
-            onPress={() => release.mutate({ params, body: { noShow } })}
-          />
-          {chosen && (
-            <Button
-              small
-              variant="text"
-              label={t('handover.noShow.newTime', { name: chosen.displayName })}
-              onPress={onNewTime}
-            />
-          )}
-        </>
-      }
-    >
+    <Sheet visible title={t('handover.noShow.title')} onClose={onClose}>
       {next ? (
         <Section title={t('handover.noShow.next')}>
           <Card>
@@ -95,6 +63,31 @@ export function NoShowSheet({
         selected={noShow}
         onPress={() => setNoShow(!noShow)}
       />
+      {/* Not pinned, so that nobody taps on without having seen the tick above. */}
+      <InlineError error={passOn.error ?? release.error} />
+      {next && (
+        <Button
+          label={t('handover.reserve.person', { name: nextName })}
+          busy={passOn.isPending}
+          onPress={() =>
+            passOn.mutate({ params, body: { userId: next.user.id, replaces, noShow } })
+          }
+        />
+      )}
+      <Button
+        variant={next ? 'outline' : 'primary'}
+        label={t('handover.noShow.release')}
+        busy={release.isPending}
+        onPress={() => release.mutate({ params, body: { noShow } })}
+      />
+      {chosen && (
+        <Button
+          small
+          variant="text"
+          label={t('handover.noShow.newTime', { name: chosen.displayName })}
+          onPress={onNewTime}
+        />
+      )}
     </Sheet>
   );
 }

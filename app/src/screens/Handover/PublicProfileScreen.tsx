@@ -1,7 +1,16 @@
 import type { PublicProfile } from '@giveaway/core';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Avatar, Card, Column, IconButton, QueryView, Screen, Sheet, Text } from '../../components';
+import {
+  Avatar,
+  Column,
+  Figures,
+  IconButton,
+  QueryView,
+  Screen,
+  Sheet,
+  Text,
+} from '../../components';
 import { formatDate, formatNumber } from '../../libs/format';
 import { useT } from '../../libs/i18n';
 import { space } from '../../libs/theme';
@@ -14,13 +23,17 @@ import { RatingList } from './RatingList';
 function Summary({ person }: { person: PublicProfile }): ReactElement {
   const { displayName, avatarKey, ratingAvg, ratingCount, handovers, createdAt } = person;
   const t = useT();
+  const average = ratingCount ? `★ ${formatNumber(ratingAvg)}` : t('handover.rate.new');
   const figures = [
-    [
-      ratingCount ? `★ ${formatNumber(ratingAvg)}` : t('handover.rate.new'),
-      t('handover.profile.average'),
-    ],
-    [formatNumber(ratingCount), t('handover.profile.ratings', { count: ratingCount })],
-    [formatNumber(handovers), t('handover.profile.handovers', { count: handovers })],
+    { value: average, label: t('handover.profile.average') },
+    {
+      value: formatNumber(ratingCount),
+      label: t('handover.profile.ratings', { count: ratingCount }),
+    },
+    {
+      value: formatNumber(handovers),
+      label: t('handover.profile.handovers', { count: handovers }),
+    },
   ];
   return (
     <>
@@ -33,18 +46,7 @@ function Summary({ person }: { person: PublicProfile }): ReactElement {
           {t('handover.profile.since', { date: formatDate(createdAt) })}
         </Text>
       </Column>
-      <Card style={styles.figures}>
-        {figures.map(([value, label]) => (
-          <Column key={label} grow accessible>
-            <Text variant="header" center>
-              {value}
-            </Text>
-            <Text variant="caption" center>
-              {label}
-            </Text>
-          </Column>
-        ))}
-      </Card>
+      <Figures figures={figures} />
     </>
   );
 }
@@ -88,5 +90,4 @@ export default function PublicProfileScreen({
 
 const styles = StyleSheet.create({
   person: { alignItems: 'center', paddingTop: space.sm },
-  figures: { flexDirection: 'row', gap: space.xs },
 });

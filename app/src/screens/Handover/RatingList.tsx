@@ -1,7 +1,15 @@
 import type { ReceivedRating } from '@giveaway/core';
 import type { ReactElement, ReactNode } from 'react';
-import { Avatar, Card, Column, EmptyState, PagedList, Row, Text } from '../../components';
-import { formatAge } from '../../libs/format';
+import {
+  Avatar,
+  Card,
+  Column,
+  EmptyState,
+  NameAndAge,
+  PagedList,
+  Row,
+  Text,
+} from '../../components';
 import { useT } from '../../libs/i18n';
 import { useApiList } from '../../services/api';
 import { nameOf } from '../Safety/blocking';
@@ -13,12 +21,9 @@ function RatingCard({ rater, stars, comment, createdAt }: ReceivedRating): React
       <Row gap="md">
         <Avatar name={rater.displayName} photoKey={rater.avatarKey} />
         <Column grow>
-          <Text variant="cardTitle" numberOfLines={1}>
-            {nameOf(rater)}
-          </Text>
+          <NameAndAge name={nameOf(rater)} at={createdAt} />
           <Stars value={stars} />
         </Column>
-        <Text variant="caption">{formatAge(createdAt)}</Text>
       </Row>
       {!!comment && <Text variant="callout">{comment}</Text>}
     </Card>

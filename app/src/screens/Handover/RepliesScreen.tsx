@@ -2,6 +2,7 @@ import type { Person, Post } from '@giveaway/core';
 import { useState, type ReactElement } from 'react';
 import {
   Button,
+  ButtonRow,
   EmptyState,
   PagedList,
   PostThumb,
@@ -14,7 +15,6 @@ import { useT } from '../../libs/i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { useApiList, useApiQuery } from '../../services/api';
 import { useMe } from '../../stores/session.store';
-import { ButtonRow } from './ButtonRow';
 import { CollectedCheck } from './CollectedCheck';
 import { HandoverSheet } from './HandoverSheet';
 import { ReplyCard } from './ReplyCard';

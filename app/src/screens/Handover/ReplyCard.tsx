@@ -1,11 +1,18 @@
 import type { Post, Reply } from '@giveaway/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Avatar, Badge, Card, Column, Row, Text, Touchable } from '../../components';
-import { formatAge } from '../../libs/format';
+import {
+  Avatar,
+  Badge,
+  ButtonRow,
+  Card,
+  Column,
+  NameAndAge,
+  Row,
+  Text,
+  Touchable,
+} from '../../components';
 import { useT } from '../../libs/i18n';
-import { ButtonRow } from './ButtonRow';
 import { collectLabel } from './pickupTimes';
 import { ratingLabel } from './Stars';
 import { canHandOver } from './useHandover';
@@ -21,12 +28,7 @@ export function ReplySummary({ reply }: { reply: Reply }): ReactElement {
       <Row gap="md">
         <Avatar name={user.displayName} photoKey={user.avatarKey} size={44} />
         <Column grow>
-          <Row>
-            <Text variant="button" numberOfLines={1} style={styles.name}>
-              {user.displayName}
-            </Text>
-            <Text variant="caption">{formatAge(reply.askedAt)}</Text>
-          </Row>
+          <NameAndAge name={user.displayName} at={reply.askedAt} />
           <Text variant="secondary">
             {ratingLabel(user)} · {t('handover.handovers', { count: handovers })}
           </Text>
@@ -89,5 +91,3 @@ export function ReplyCard({ post, reply, onReserve }: ReplyCardProps): ReactElem
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ name: { flex: 1 } });

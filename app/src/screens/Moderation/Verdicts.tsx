@@ -1,6 +1,6 @@
 import type { ModerationAction, QueuedReport } from '@giveaway/core';
 import { useState, type ReactElement } from 'react';
-import { Button, InlineError, Row, Sheet, toast } from '../../components';
+import { Button, ButtonRow, InlineError, Sheet, toast } from '../../components';
 import { useT } from '../../libs/i18n';
 import { useApiMutation } from '../../services/api';
 import { nameOf } from '../Safety/blocking';
@@ -24,24 +24,25 @@ export function Verdicts({ report }: { report: QueuedReport }): ReactElement {
 
   return (
     <>
-      <Row style={{ flexWrap: 'wrap' }}>
-        {report.targetType === 'post' && (
-          <Button small label={t('moderation.hide')} onPress={() => setAsking('hide')} />
-        )}
-        <Button
-          small
-          variant="danger"
-          label={t('moderation.suspend')}
-          onPress={() => setAsking('suspend')}
-        />
-        <Button
-          small
-          variant="outline"
-          label={t('moderation.dismiss')}
-          busy={dismiss.isPending}
-          onPress={() => dismiss.mutate({ params })}
-        />
-      </Row>
+      <ButtonRow
+        buttons={[
+          report.targetType === 'post' && {
+            variant: 'primary',
+            label: t('moderation.hide'),
+            onPress: () => setAsking('hide'),
+          },
+          {
+            variant: 'danger',
+            label: t('moderation.suspend'),
+            onPress: () => setAsking('suspend'),
+          },
+          {
+            label: t('moderation.dismiss'),
+            busy: dismiss.isPending,
+            onPress: () => dismiss.mutate({ params }),
+          },
+        ]}
+      />
       <InlineError error={dismiss.error} />
       {asking && (
         <Sheet

@@ -2,7 +2,7 @@ import type { MyPost } from '@giveaway/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button, PostThumb, RowCard } from '../../components';
-import { formatAge, formatDateTime } from '../../libs/format';
+import { formatAge, formatDayTime } from '../../libs/format';
 import { useT, type Translate } from '../../libs/i18n';
 import { daysLeft, needsRenewing } from '../PostDetail/ownPost';
 import { RenewButton } from '../PostDetail/RenewButton';
@@ -11,7 +11,7 @@ function statusOf(post: MyPost, t: Translate): string {
   const { status, pickupAt, replyCount } = post;
   if (post.expired) return t('myPosts.status.expired');
   if (status === 'reserved' && pickupAt) {
-    return t('myPosts.status.pickup', { time: formatDateTime(pickupAt) });
+    return t('myPosts.status.pickup', { time: formatDayTime(pickupAt) });
   }
   if (status !== 'active') return t(`myPosts.status.${status}`);
   if (needsRenewing(post)) return t('post.expiresIn', { count: daysLeft(post) });

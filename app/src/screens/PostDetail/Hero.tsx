@@ -7,6 +7,9 @@ import { useT } from '../../libs/i18n';
 import { makeStyles, radius, size, space } from '../../libs/theme';
 import { Gallery } from './Gallery';
 
+/** A frame wider than this, against its height, would cut off too much of an upright photo. */
+const WIDEST_CROP = 1.6;
+
 /** The photos that fill the top of a post. They are cropped there, so each also opens whole. */
 export function Hero({ post, height }: { post: Post; height: number }): ReactElement {
   const t = useT();
@@ -22,11 +25,12 @@ export function Hero({ post, height }: { post: Post; height: number }): ReactEle
   const index = Math.min(chosen, post.photoKeys.length - 1);
   const photos = { post, index, onIndex: setChosen };
   const width = Math.min(screen.width - insets.left - insets.right, size.readable);
+  const fit = width / height > WIDEST_CROP ? 'contain' : 'cover';
   const overPhoto = { fill: 'scrim', color: 'onScrim' } as const;
   const close = (): void => setEnlarged(false);
   return (
     <View style={styles.hero}>
-      <Gallery {...photos} fit="cover" width={width} height={height} />
+      <Gallery {...photos} fit={fit} width={width} height={height} />
       <IconButton
         {...overPhoto}
         icon="arrow-expand"

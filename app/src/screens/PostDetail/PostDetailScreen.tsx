@@ -4,6 +4,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner, Column, QueryView, Screen, Section, Text } from '../../components';
 import { AreaMap } from '../../components/map';
+import { useIsCramped } from '../../libs/hooks/useIsCramped';
 import { useT } from '../../libs/i18n';
 import { makeStyles, radius, readable, size, space } from '../../libs/theme';
 import type { ScreenProps } from '../../navigation/types';
@@ -42,9 +43,12 @@ function PostDetail({ post }: { post: Post }): ReactElement {
   const photoHeight = useWindowDimensions().height * PHOTO_SHARE_OF_SCREEN + radius.sheet;
   const heroHeight = post.photoKeys.length > 0 ? Math.round(photoHeight) : HEIGHT_WITHOUT_PHOTO;
   const [pastHero, setPastHero] = useState(false);
+  const actions = post.status !== 'hidden' && <MainAction post={post} mine={mine} />;
+  // The steps of a handover take several lines, and would leave none for the post.
+  const pinned = !useIsCramped() || (!mine && post.reservedForId === null);
 
   return (
-    <Screen footer={post.status !== 'hidden' && <MainAction post={post} mine={mine} />}>
+    <Screen footer={pinned && actions}>
       <View style={{ height: top }} />
       <TopBar post={post} mine={mine} solid={pastHero} />
       <ScrollView
@@ -60,6 +64,7 @@ function PostDetail({ post }: { post: Post }): ReactElement {
           {!online && <Banner icon="wifi-off" text={t('common.offlineBanner')} />}
           <PostSummary post={post} />
           <StatusNotice post={post} mine={mine} />
+          {!pinned && <Column gap="sm">{actions}</Column>}
           <SwapSection post={post} />
           <LoanSection post={post} />
           <HandoverProgress post={post} />

@@ -1,23 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Avatar, Button, Column, InlineError, MenuRow, Row, Screen, Text } from '../../components';
+import {
+  Avatar,
+  Button,
+  Column,
+  Figures,
+  InlineError,
+  MenuRow,
+  Screen,
+  Text,
+} from '../../components';
 import { formatNumber } from '../../libs/format';
 import { useT } from '../../libs/i18n';
 import { useApiQuery, useOnline } from '../../services/api';
 import { useMe } from '../../stores/session.store';
-
-function Figure({ label, value = '–' }: { label: string; value?: string | number }): ReactElement {
-  return (
-    <Column grow accessible>
-      <Text variant="title" center>
-        {value}
-      </Text>
-      <Text variant="secondary" center>
-        {label}
-      </Text>
-    </Column>
-  );
-}
 
 export default function ProfileScreen(): ReactElement {
   const t = useT();
@@ -45,11 +41,13 @@ export default function ProfileScreen(): ReactElement {
           onPress={() => navigate('EditProfile')}
         />
       </Column>
-      <Row>
-        <Figure label={t('settings.figures.given')} value={figures.data?.given} />
-        <Figure label={t('settings.figures.received')} value={figures.data?.received} />
-        <Figure label={t('settings.figures.rating')} value={rating} />
-      </Row>
+      <Figures
+        figures={[
+          { label: t('settings.figures.given'), value: figures.data?.given },
+          { label: t('settings.figures.received'), value: figures.data?.received },
+          { label: t('settings.figures.rating'), value: rating },
+        ]}
+      />
       {online && <InlineError error={figures.error} />}
       <Column>
         <MenuRow

@@ -64,6 +64,7 @@ export default function ReportSheet({ onClosed, ...target }: ReportSheetProps): 
         <ActionSheet
           ref={sheet}
           isModal={false}
+          defaultOverlayOpacity={0.6}
           onClose={onClosed}
           closeOnTouchBackdrop={!wouldLoseText}
           containerStyle={styles.sheet}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import {
   Badge,
-  Button,
+  ButtonRow,
   Card,
   IconButton,
   InlineError,
@@ -62,19 +62,14 @@ export function DealCard(props: DealCardProps): ReactElement {
       <Badge icon={icon} label={status} />
       <InlineError error={latest?.error} />
       {offered.length > 0 && (
-        <Row style={{ flexWrap: 'wrap' }}>
-          {offered.map(({ label, second, call }) => (
-            <Button
-              key={label}
-              small
-              style={{ flexGrow: 1 }}
-              variant={second ? 'outline' : 'primary'}
-              label={label}
-              busy={call.isPending}
-              onPress={() => call.mutate({ params: { id } })}
-            />
-          ))}
-        </Row>
+        <ButtonRow
+          buttons={offered.map(({ label, second, call }) => ({
+            label,
+            variant: second ? 'outline' : 'primary',
+            busy: call.isPending,
+            onPress: () => call.mutate({ params: { id } }),
+          }))}
+        />
       )}
     </Card>
   );

@@ -1,7 +1,7 @@
 import { keywordRefusal, keywordsField, geohash5Of, type Point } from '@giveaway/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { PostThumb, Section, Text, Touchable } from '../../components';
 import { formatDistance } from '../../libs/format';
 import { useDebounced } from '../../libs/hooks/useDebounced';
@@ -9,7 +9,8 @@ import { useT } from '../../libs/i18n';
 import { space } from '../../libs/theme';
 import { useApiQuery } from '../../services/api';
 
-const TILE = 104;
+const TILE_WIDTH = 140;
+const PHOTO_HEIGHT = 104;
 
 interface NearbyOffersProps {
   keywords: string;
@@ -26,6 +27,7 @@ export function NearbyOffers({
 }: NearbyOffersProps): ReactElement | null {
   const t = useT();
   const navigation = useNavigation();
+  const width = TILE_WIDTH * useWindowDimensions().fontScale;
   const q = useDebounced(keywords);
   const enabled = !keywordRefusal(q) && keywordsField.safeParse(q).success;
   const offers = useApiQuery(
@@ -50,9 +52,9 @@ export function NearbyOffers({
           <Touchable
             key={post.id}
             onPress={() => navigation.navigate('PostDetail', { postId: post.id })}
-            style={styles.tile}
+            style={{ width }}
           >
-            <PostThumb post={post} size={TILE} style={styles.photo} />
+            <PostThumb post={post} size={PHOTO_HEIGHT} style={styles.photo} />
             <Text variant="secondary" color="title" numberOfLines={2}>
               {post.title}
             </Text>
@@ -69,6 +71,5 @@ export function NearbyOffers({
 const styles = StyleSheet.create({
   strip: { marginHorizontal: -space.xl, marginTop: space.xs },
   tiles: { paddingHorizontal: space.xl, gap: space.md },
-  tile: { width: TILE },
-  photo: { marginBottom: space.xs },
+  photo: { width: '100%', marginBottom: space.xs },
 });

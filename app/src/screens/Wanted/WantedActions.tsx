@@ -1,11 +1,10 @@
 import type { Handover, Post } from '@giveaway/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { Button, type ButtonProps } from '../../components';
+import { Button, ButtonRow, type ButtonProps } from '../../components';
 import { useT } from '../../libs/i18n';
 import { useApiQuery } from '../../services/api';
 import { useMe } from '../../stores/session.store';
-import { ButtonRow } from '../Handover/ButtonRow';
 import { HandoverActions } from '../Handover/HandoverActions';
 import { HandoverSheet } from '../Handover/HandoverSheet';
 import { finishLabel, useHandover } from '../Handover/useHandover';

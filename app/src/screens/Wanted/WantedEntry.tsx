@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { CountBadge, Icon, Text, Touchable } from '../../components';
+import { useLargeText } from '../../libs/hooks/useLargeText';
 import { useT } from '../../libs/i18n';
 import { makeStyles, radius, size, space } from '../../libs/theme';
 import { useInbox } from '../../services/push/useInbox';
@@ -12,7 +13,7 @@ export function WantedEntry(): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const count = useInbox()?.items.filter(item => item.kind === 'alert' && !item.seen).length ?? 0;
-  const largeText = useWindowDimensions().fontScale > 1.3;
+  const largeText = useLargeText();
   const label = t('wanted.matches.title');
   return (
     <View style={styles.bar}>

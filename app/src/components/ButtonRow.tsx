@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Row, type ButtonProps } from '../../components';
+import { Button, type ButtonProps } from './Button';
+import { Row } from './Stack';
 
 /** Small buttons that share a line, and take one each where their labels need it. */
 export function ButtonRow({ buttons }: { buttons: (ButtonProps | false)[] }): ReactElement {
