@@ -28,7 +28,7 @@ const inBox = ({ south, west, north, east }: Bounds): RawBuilder<unknown> =>
   sql`and "approxLat" between ${south} and ${north} 
     and ("approxLng" >= ${west} ${west > east ? sql`or` : sql`and`} "approxLng" <= ${east})`;
 
-/** The newest listed posts in some cells, from the index alone, at a cost that `count` bounds. */
+/** The newest listed posts in some cells, from the index alone, which is read until `count` fit. */
 export async function newestInCells(
   { db, engine }: { db: Db; engine: Engine },
   scan: CellScan,

@@ -4,6 +4,9 @@ import type { Database, Db } from './database';
 import { isAmong, numbersIn, numbersOf } from './index-tables';
 import { planOnce } from './plan-once';
 
+/** A few milliseconds' worth, and more than one post can have. */
+const MOST_ENTRIES = 30_000;
+
 type Connection = Pick<Database, 'db' | 'engine'>;
 
 /** The search index has one list of posts for each term and cell. */
@@ -47,12 +50,14 @@ export function newestWithTerms(
   return fetchAll(db, engine === 'sqlite' ? entries : sql`${entries} ${newest}`);
 }
 
-/** The `seq` of the posts on the lists from `from` to `to`, in no order and once per term. */
-export function postsWithTerms(
+/** The `seq` of the posts on the lists from `from` to `to`, as above, or null if they are too many. */
+export async function postsWithTerms(
   { db, engine }: Connection,
   lists: TermLists,
   from: number,
   to: number,
-): Promise<number[]> {
-  return fetchAll(db, entriesOf(engine, lists, sql`seq between ${from} and ${to}`));
+): Promise<number[] | null> {
+  const entries = entriesOf(engine, lists, sql`seq between ${from} and ${to}`);
+  const found = await fetchAll(db, sql`${entries} limit ${sql.lit(MOST_ENTRIES + 1)}`);
+  return found.length > MOST_ENTRIES ? null : found;
 }

@@ -10,7 +10,7 @@ const CHANNEL = 'giveaway';
 const MAX_ATTEMPTS = 30;
 const RECONNECT_MS = 500;
 /** Each takes memory in every connection. */
-const MOST_KEPT_PLANS = 100;
+const MOST_KEPT_PLANS = 200;
 /** Serialization failure, deadlock, and a unique key that a parallel transaction took first. */
 const CONFLICT_CODES = ['40001', '40P01', '23505'];
 

@@ -1,6 +1,8 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import {
+  boundsAround,
   centreOf,
+  contains,
   MAP_PAGE_SIZE,
   metresBetween,
   roundedDistanceKm,
@@ -63,11 +65,18 @@ export async function postsInView(
   const reach = Math.max(metresBetween(centre, southWest), metresBetween(centre, northEast));
   const column = cellColumnFor(reach / 1000);
   const cells = POST_GRIDS[column].cellsInBox(southWest, northEast);
+  // To find enough posts in a sliver of its cells, one query would read them whole.
+  const sides = [
+    { ...centre, lat: bounds.south },
+    { ...centre, lng: bounds.west },
+  ];
+  const isSliver = sides.some(side => metresBetween(centre, side) < reach / 4);
+  const box = isSliver ? boundsAround(centre, reach + 1) : bounds;
 
   const posts: SeenPost[] = [];
   for (const count of SCANS) {
-    const located = await newestInCells(scope, { column, cells, before, count, box: bounds });
-    const candidates = located.map(post => post.seq);
+    const located = await newestInCells(scope, { column, cells, before, count, box });
+    const candidates = located.filter(post => contains(bounds, post)).map(post => post.seq);
     while (candidates.length > 0 && posts.length <= MAP_PAGE_SIZE) {
       posts.push(...(await visibleOf(scope, viewer, candidates.splice(0, MAP_PAGE_SIZE + 1))));
     }

@@ -51,7 +51,7 @@ async function chooseLists(
 async function narrow(
   scope: Scope,
   { type, category, centre, radiusKm }: NearbyQuery,
-  { condition, mayMatch }: Plan,
+  { leads, condition, mayMatch }: Plan,
   batch: number[],
 ): Promise<number[]> {
   let query = scope.db
@@ -61,7 +61,9 @@ async function narrow(
     .where(isAmong(scope.engine, sql`posts.seq`, batch));
   if (type) query = query.where('type', '=', type);
   if (category) query = query.where('category', '=', category);
-  return (await query.where(condition).modifyEnd(planOnce).execute())
+  // Longer searches come in too many shapes to keep a plan for each.
+  if (leads.length <= 2) query = query.modifyEnd(planOnce);
+  return (await query.where(condition).execute())
     .filter(post => metresBetween(centre, post) <= radiusKm * 1000)
     .filter(post => mayMatch?.(post.text ?? '') ?? true)
     .map(post => post.seq)

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { addRows, isAmong } from '../db/index-tables';
+import { addRows, isAmong, numbersIn, numbersOf } from '../db/index-tables';
 import { planOnce } from '../db/plan-once';
 import type { PostRow } from '../db/tables/posts';
 import type { Scope } from '../platform/transaction';
@@ -10,6 +10,8 @@ import { readText } from './matcher';
 export type IndexedPost = Pick<PostRow, 'seq' | 'title' | 'description' | 'largeCell'>;
 
 const LONGEST_PIECE = 4;
+/** For each word that a search may use, it looks at this many of the whole country's. */
+const MOST_ELSEWHERE = 4;
 
 export async function indexPosts(scope: Scope, posts: IndexedPost[]): Promise<void> {
   const spellings = new Map<string, string>();
@@ -50,7 +52,7 @@ export async function followPost({ before, after }: PostChange, scope: Scope): P
   if (after.listed) await indexPosts(scope, [after]);
 }
 
-/** The terms of all words in use around the cells that may hold the needle, or null if there are more than `most`. */
+/** The terms of the words in use around the cells that may hold the needle; null if too many. */
 export async function wordsHolding(
   scope: Scope,
   needle: string,
@@ -67,17 +69,21 @@ export async function wordsHolding(
     other => sql<boolean>`exists (select 1 from "wordPieces" as also
       where also.piece = ${other} and also.term = "wordPieces".term)`,
   );
-  const words = await scope.db
+  const mostAnywhere = most * MOST_ELSEWHERE;
+  const holders = scope.db
     .selectFrom('wordPieces')
     .select('term')
     .where('piece', '=', piece)
     .$if(needle.length > LONGEST_PIECE, query => query.where(word => word.and(holdsToo)))
-    .where(
-      sql<boolean>`exists (select 1 from "postTerms" where "postTerms".term = "wordPieces".term
-        and cell between ${Math.min(...cells)} and ${Math.max(...cells)} limit 1 offset 0)`,
-    )
-    .limit(sql.lit(most + 1))
+    .limit(sql.lit(mostAnywhere + 1));
+  const isUsedHere = sql`exists (select 1 from "postTerms" where "postTerms".term = holders.term
+    and cell between ${Math.min(...cells)} and ${Math.max(...cells)} limit 1 offset 0)`;
+  const { anywhere, here } = await scope.db
+    .selectFrom(holders.as('holders'))
+    .select(word => word.fn.countAll<number>().as('anywhere'))
+    .select(sql<string | null>`${numbersOf('term')} filter (where ${isUsedHere})`.as('here'))
     .modifyEnd(planOnce)
-    .execute();
-  return words.length > most ? null : words.map(word => word.term);
+    .executeTakeFirstOrThrow();
+  const words = numbersIn(here);
+  return anywhere > mostAnywhere || words.length > most ? null : words;
 }

@@ -18,7 +18,7 @@ export interface PostList {
 export interface TermList extends PostList {
   /** Its first batch is all of it. */
   isShort: boolean;
-  /** Those of a batch that are on this list too. */
+  /** Those of a batch that are on this list too, or all if that is too much to read. */
   within(batch: number[]): Promise<number[]>;
 }
 
@@ -59,9 +59,11 @@ export async function openTermList(
     let span = spanOf(first);
     for (let before = isShort ? 0 : (first.at(-1) ?? 0); before > 1;) {
       const found = await postsWithTerms(scope, lists, before - span, before - 1);
-      before -= span;
-      span = found.length < LARGEST_SCAN ? span * 3 : Math.ceil(span / 2);
-      yield newestFirst(found);
+      if (found) {
+        before -= span;
+        yield newestFirst(found);
+      }
+      span = found && found.length < LARGEST_SCAN ? span * 3 : Math.ceil(span / 2);
       await letOthersRun();
     }
   }
@@ -74,7 +76,9 @@ export async function openTermList(
       const [to, from] = [batch[0], batch.at(-1)];
       if (!to || !from) return [];
       const isRead = from >= (first.at(-1) ?? 0);
-      const listed = new Set(isRead ? first : await postsWithTerms(scope, lists, from, to));
+      const found = isRead ? first : await postsWithTerms(scope, lists, from, to);
+      if (!found) return batch;
+      const listed = new Set(found);
       return batch.filter(seq => listed.has(seq));
     },
   };

@@ -45,6 +45,14 @@ test('a box around the exact point does not find the post; one around the fuzzed
   expect(await titlesIn(seeker, boundsAround(fuzzedPoint(post), 5))).toEqual([post.title]);
 });
 
+test('a thin strip finds only the posts on it', async () => {
+  const person = await (await openTown()).signUp();
+  const { approxLat } = await person.post({ title: 'On the strip' });
+  await person.post({ title: 'North of it', lat: TOWN_CENTRE.lat + 0.02, lng: TOWN_CENTRE.lng });
+  const strip = { ...TOWN, south: approxLat - 0.001, north: approxLat + 0.001 };
+  expect(await titlesIn(person, strip)).toEqual(['On the strip']);
+});
+
 test('a box across ±180° finds posts on both sides', async () => {
   const town = await openTown();
   const person = await town.signUp({ home: { lat: -16.8, lng: 179.98 } });

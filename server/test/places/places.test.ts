@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { boundsAround, DAY_MS, HOUR_MS, MAP_PAGE_SIZE } from '@giveaway/core';
+import { boundsAround, DAY_MS, HOUR_MS, MAP_PAGE_SIZE, travel } from '@giveaway/core';
 import { expect, test } from 'vitest';
 import { storePlaces } from '../../src/places/import/store-places';
 import { kmAway, openTown, TOWN_CENTRE } from '../support';
@@ -76,6 +76,24 @@ test('a long list goes on where its first page ended', async () => {
     all.map(place => place.name),
   );
   expect(second.nextCursor).toBeNull();
+});
+
+test('places packed into the middle of a wide box come in the same order as a plain sort', async () => {
+  const town = await openTown();
+  const person = await town.signUp();
+  const all = Array.from({ length: 700 }, (_, index) =>
+    shop(`Shop ${index}`, travel(TOWN_CENTRE, 100 * 1.007 ** index, index * 137)),
+  );
+  await store(town, all.toReversed());
+  const listed: string[] = [];
+  for (let cursor; cursor !== null;) {
+    const page = await person.call('places', {
+      query: { ...boundsAround(TOWN_CENTRE, 15_000), cursor },
+    });
+    listed.push(...page.items.map(place => place.name));
+    cursor = page.nextCursor;
+  }
+  expect(listed).toEqual(all.map(place => place.name));
 });
 
 test('distances to places are measured from the fuzzed home', async () => {

@@ -3,9 +3,11 @@ import { keywordRefusal, metresBetween, travel } from '@giveaway/core';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { indexAlerts, matchingAlerts } from '../../src/alerts/alert-index';
+import { addRows } from '../../src/db/index-tables';
 import { postChanged } from '../../src/posts/lifecycle';
 import { approxPointOf, placeColumns } from '../../src/posts/place';
 import { match, readQuery, readText } from '../../src/search/matcher';
+import { openTermList, searchedCells } from '../../src/search/post-lists';
 import { openTown, TOWN_CENTRE } from '../support';
 import { keywordsFrom, specFinds, texts } from './arbitraries';
 
@@ -144,6 +146,24 @@ it('finds old and rare results behind long lists of common words', async () => {
       expected.map(post => post.id),
     );
   }
+});
+
+it('pages through a list that turns from sparse to very dense', async () => {
+  const { ctx } = await openTown();
+  const nearby = { centre: TOWN_CENTRE, radiusKm: 1, before: Number.MAX_SAFE_INTEGER };
+  const seqs = Array.from({ length: 70_000 }, (_, index) =>
+    index < 130 ? (131 - index) * 1e5 : 70_000 - index,
+  );
+  const [cell] = searchedCells(nearby);
+  await addRows(
+    ctx,
+    'postTerms',
+    seqs.map(seq => ({ term: 1, cell, seq })),
+  );
+  const batches: number[][] = [];
+  for await (const batch of (await openTermList(ctx, nearby, [1])).batches) batches.push(batch);
+  expect(batches.flat()).toEqual(seqs);
+  expect(Math.max(...batches.map(batch => batch.length))).toBeLessThanOrEqual(30_000);
 });
 
 it('keeps a question filed while anyone asks it, also when one leaves as another comes', async () => {
