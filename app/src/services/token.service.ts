@@ -6,12 +6,15 @@ let token: string | null = null;
 
 // iOS keeps the keychain when the app is deleted, but not the choice of server. The entry names its
 // server, so that a new install does not show one server's token to another.
-const issuer = (): string => useSettings.getState().serverUrl ?? 'session';
+const issuer = (): string => useSettings.getState().serverUrl ?? 'built-in';
+/** Release 0.1.0 named no server. */
+const UNNAMED = 'session';
 
 /** Resolves to whether there may be a session. Load the settings first. */
 export async function loadToken(): Promise<boolean> {
   const stored = await Keychain.getGenericPassword({ service });
-  token = stored && stored.username === issuer() ? stored.password : null;
+  token = stored && [issuer(), UNNAMED].includes(stored.username) ? stored.password : null;
+  if (token && stored && stored.username === UNNAMED) await saveToken(token);
   return token !== null;
 }
 

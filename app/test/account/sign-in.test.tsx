@@ -96,3 +96,11 @@ test('a token that outlives the app in the keychain is not shown to another serv
   useSettings.setState({ serverUrl: null });
   expect([await loadToken(), authHeaders()]).toEqual([false, {}]);
 });
+
+test('a session with a chosen server that release 0.1.0 stored goes on, tied to that server', async () => {
+  useSettings.setState({ serverUrl: 'https://other.example.org' });
+  await Keychain.setGenericPassword('session', 'kept', { service: 'giveaway.session' });
+  expect([await loadToken(), authHeaders()]).toEqual([true, { Authorization: 'Bearer kept' }]);
+  useSettings.setState({ serverUrl: null });
+  expect(await loadToken()).toBe(false);
+});
