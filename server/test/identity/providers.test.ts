@@ -91,3 +91,11 @@ test('deletion erases both identities and revokes Apple’s token, also after an
   const { user: again } = await signIn(await proof('google', claims));
   expect(again.id).not.toBe(user.id);
 });
+
+test('a provider that is down is told from a refusal', async () => {
+  const { standIn, proof, outcome } = await withProviders({ LOG_LEVEL: 'silent' });
+  standIn.outage.isOn = true;
+  expect(await outcome(await proof('google'))).toBe('503 provider_unreachable');
+  standIn.outage.isOn = false;
+  expect(await outcome(await proof('google'))).toBe('200');
+});

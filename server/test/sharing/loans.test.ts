@@ -72,3 +72,23 @@ test('a block and the post’s deletion cancel unstarted loans', async () => {
   await ann.call('deletePost', on(post));
   expect(await statuses()).toEqual(['cancelled', 'cancelled']);
 });
+
+test.each(['ann', 'ben'] as const)(
+  '%s cancels an accepted loan, which frees its days',
+  async side => {
+    const scene = await lending();
+    const { ann, ben, cem, days } = scene;
+    const loan = on(await ben.call('requestLoan', days(1, 3)));
+    await ann.call('acceptLoan', loan);
+    expect(await scene[side].call('cancelLoan', loan)).toMatchObject({ status: 'cancelled' });
+    expect(await ann.outcome('acceptLoan', on(await cem.call('requestLoan', days(1, 3))))).toBe(
+      '200',
+    );
+  },
+);
+
+test('only a lend post can be borrowed', async () => {
+  const { ann, ben, days } = await lending();
+  const request = { ...days(1, 3), ...on(await ann.post()) };
+  expect(await ben.outcome('requestLoan', request)).toBe('409 not_lendable');
+});
