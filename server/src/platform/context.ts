@@ -59,7 +59,8 @@ export async function createContext(
   const photos = await openPhotoStore(settings);
   const database = await openDatabase(settings, log);
   await createSecretOnce(database.db);
-  let keyedHash = await keyedHashOf(database.db);
+  let currentHash = await keyedHashOf(database.db);
+  const keyedHash: KeyedHash = (purpose, text) => currentHash(purpose, text);
   const parts = {
     database,
     now,
@@ -69,7 +70,7 @@ export async function createContext(
   };
   // A restore may have brought another installation's secret.
   parts.bus.on(broadcastsMissed, async () => {
-    keyedHash = await keyedHashOf(database.db);
+    currentHash = await keyedHashOf(database.db);
   });
   return {
     ...parts,
@@ -80,11 +81,11 @@ export async function createContext(
     engine: database.engine,
     transact: createTransact(parts),
     sockets: new Sockets(),
-    rates: new Rates(database, now, settings.RATE_LIMIT_FACTOR),
+    rates: new Rates(database, now, keyedHash, settings.RATE_LIMIT_FACTOR),
     mailer: createMailer(settings),
     photos,
     publicUrl: settings.PUBLIC_URL ?? '',
-    keyedHash: (purpose, text) => keyedHash(purpose, text),
+    keyedHash,
     random: () => randomBytes(6).readUIntBE(0, 6) / 2 ** 48,
     ...replacements,
   };

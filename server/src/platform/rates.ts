@@ -2,6 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '@giveaway/core';
 import { LRUCache } from 'lru-cache';
 import type { Database } from '../db/database';
 import { countAcrossProcesses, type RateCount } from '../db/rate-counts';
+import type { KeyedHash } from './keyed-hash';
 
 /** Reading costs only the process that serves it, so it is counted there, without a query. */
 const RATES = {
@@ -25,6 +26,7 @@ export class Rates {
   constructor(
     private readonly database: Database,
     private readonly now: () => number,
+    private readonly keyedHash: KeyedHash,
     private readonly factor: number,
   ) {}
 
@@ -37,8 +39,10 @@ export class Rates {
     this.counts.set(key, here);
     let used = { ...here, count: ++here.count };
     // A flood that this process has seen for itself is refused without a query.
-    if (isShared && used.count <= allowed)
-      used = (await countAcrossProcesses(this.database, key, now, windowMs)) ?? used;
+    if (isShared && used.count <= allowed) {
+      const stored = this.keyedHash('rate', key);
+      used = (await countAcrossProcesses(this.database, stored, now, windowMs)) ?? used;
+    }
     return used.count > allowed ? Math.ceil((used.endsAt - now) / 1000) : 0;
   }
 }
