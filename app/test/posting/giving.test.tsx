@@ -52,6 +52,23 @@ test('"+", the shutter and Publish post a photo, which then leaves the phone', a
   await waitFor(() => expect(keptPhotos(giver)).toEqual([]));
 });
 
+test('Home’s gallery button says why it is denied, and otherwise opens the form with the photo', async () => {
+  launchImageLibrary.mockResolvedValueOnce({ errorCode: 'permission' });
+  const giver = await neighbour('Ada');
+  await openApp({ as: giver });
+  await press('New post from gallery');
+  expect(await screen.findByText(/^Allow photos for Giveaway/)).toBeOnTheScreen();
+
+  await press('New post from gallery');
+  await screen.findByRole('button', { name: 'Remove photo 1' });
+  await type('Title', 'Kids bike');
+  await press('Publish');
+  expect(await screen.findByText('Approximate area')).toBeOnTheScreen();
+  expect((await giver.api('myPosts')).items).toMatchObject([
+    { title: 'Kids bike', photoKeys: [expect.any(String)] },
+  ]);
+});
+
 test('denied camera and gallery explain the way to the settings, and a give post needs a photo', async () => {
   VisionCamera.requestCameraPermission.mockResolvedValueOnce(false);
   launchImageLibrary.mockResolvedValueOnce({ errorCode: 'permission' });

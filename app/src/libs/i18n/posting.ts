@@ -48,6 +48,7 @@ export const posting = defineTexts(
       makeCover: 'Make it the cover',
       earlier: 'Move earlier',
       later: 'Move later',
+      orderHint: 'The arrows move this photo. The first one is the cover.',
     },
     place: {
       title: 'Where is it?',
@@ -142,6 +143,7 @@ export const posting = defineTexts(
       makeCover: 'Als Titelbild nehmen',
       earlier: 'Nach vorn',
       later: 'Nach hinten',
+      orderHint: 'Die Pfeile verschieben dieses Foto. Das erste ist das Titelbild.',
     },
     place: {
       title: 'Wo ist es?',

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Button, IconButton, Row, Sheet } from '../../../components';
+import { Button, IconButton, Row, Sheet, Text } from '../../../components';
 import { KeptPhoto } from '../../../components/photos';
 import { useT } from '../../../libs/i18n';
 
@@ -61,6 +61,9 @@ export function ArrangeSheet({
           onPress={() => moveTo(index + 1)}
         />
       </Row>
+      <Text variant="secondary" center>
+        {t('posting.photos.orderHint')}
+      </Text>
     </Sheet>
   );
 }
