@@ -2,7 +2,9 @@ import { existsSync } from 'node:fs';
 import { appendFile, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Db } from '../db/database';
+import type { Context } from '../platform/context';
 import { keyedHashOf } from '../platform/keyed-hash';
+import { isoTime } from '../platform/records';
 import type { Settings } from '../platform/settings';
 
 /** The log holds the random ids of deleted accounts, outside the database so that it outlasts it. */
@@ -20,18 +22,25 @@ export async function deletedIn(db: Db): Promise<string[]> {
   return accounts.map(account => account.userId);
 }
 
-/** What a complete log of this database holds. The first entry tells it from another town's. */
-export async function logEntriesOf(db: Db): Promise<string[]> {
-  const keyedHash = await keyedHashOf(db);
-  return [`town:${keyedHash('deletion-log', '')}`, ...(await deletedIn(db))];
+/** Tells this town's log from another's. */
+export async function townMarkOf(db: Db): Promise<string> {
+  return `town:${(await keyedHashOf(db))('deletion-log', '')}`;
+}
+
+/** When this town's server wrote to the log. */
+export function writeTimesIn(logged: Set<string>, townMark: string): number[] {
+  return [...logged]
+    .filter(entry => entry.startsWith(`${townMark}@`))
+    .map(entry => Date.parse(entry.slice(townMark.length + 1)))
+    .filter(Number.isFinite);
 }
 
 /** It only ever adds, since the database may just have been set back. */
-export async function updateDeletionLog(settings: Settings, db: Db): Promise<void> {
-  const logged = await readDeletionLog(settings);
-  const missing = (await logEntriesOf(db)).filter(entry => !logged.has(entry));
+export async function updateDeletionLog({ settings, db, now }: Context): Promise<void> {
+  const [logged, townMark, asOf] = [await readDeletionLog(settings), await townMarkOf(db), now()];
+  const missing = [townMark, ...(await deletedIn(db))].filter(entry => !logged.has(entry));
   if (missing.length === 0) return;
   // The leading line break ends an entry that a power cut left unfinished.
-  const lines = missing.map(entry => `\n${entry}`).join('');
+  const lines = ['', ...missing, `${townMark}@${isoTime(asOf)}`].join('\n');
   await appendFile(deletionLogPath(settings), lines, { mode: 0o600, flush: true });
 }

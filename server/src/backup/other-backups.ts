@@ -2,23 +2,37 @@ import { readdir } from 'node:fs/promises';
 import { dirname, extname, join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 
-function deletedInBackup(file: string): string[] {
+interface Witness {
+  secret: string;
+  madeAt: number;
+  deleted: string[];
+}
+
+function readWitness(file: string): Witness | undefined {
   let backup: Sqlite.Database | undefined;
   try {
     backup = new Sqlite(file, { readonly: true });
-    return backup.prepare<[], string>('select "userId" from "formerAccounts"').pluck().all();
+    const made = backup
+      .prepare<[], Omit<Witness, 'deleted'>>(
+        `select value as secret, "madeAt" from secrets, backup_info where name = 'hashKey'`,
+      )
+      .get();
+    const deleted = backup.prepare<[], string>('select "userId" from "formerAccounts"');
+    return made && { ...made, deleted: deleted.pluck().all() };
   } catch {
     // The folder may hold anything, including the damaged backup that made an older one necessary.
-    return [];
+    return undefined;
   } finally {
     backup?.close();
   }
 }
 
-/** The accounts that any backup with the same folder and ending knows as deleted. */
-export async function deletedInBackupsBeside(file: string): Promise<string[]> {
+/** Whom the same town's backups with the same folder and ending know as deleted. */
+export async function backupsBeside(file: string): Promise<Witness[]> {
+  const { secret } = readWitness(file) ?? {};
   const entries = await readdir(dirname(file), { withFileTypes: true });
   return entries
     .filter(entry => entry.isFile() && extname(entry.name) === extname(file))
-    .flatMap(entry => deletedInBackup(join(dirname(file), entry.name)));
+    .flatMap(entry => readWitness(join(dirname(file), entry.name)) ?? [])
+    .filter(backup => backup.secret === secret);
 }

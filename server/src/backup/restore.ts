@@ -8,8 +8,14 @@ import { signal } from '../platform/signal';
 import type { Tx } from '../platform/transaction';
 import { deleteAccount } from '../privacy/deletion';
 import { withArchive, type Progress } from './archive';
-import { deletedIn, deletionLogPath, logEntriesOf, readDeletionLog } from './deletion-log';
-import { deletedInBackupsBeside } from './other-backups';
+import {
+  deletedIn,
+  deletionLogPath,
+  readDeletionLog,
+  townMarkOf,
+  writeTimesIn,
+} from './deletion-log';
+import { backupsBeside } from './other-backups';
 import { copyPhotos, photoKeysIn, photosIn } from './photos';
 
 /** Job, which tells a running server that its data was replaced. */
@@ -24,20 +30,12 @@ export interface Restored {
   madeAt: number;
   photos: number;
   deletedAgain: number;
-  /** Whether all deletions since the backup were known. */
-  knewDeletions: boolean;
+  /** Undefined if the server still held the town, and so knew of every deletion. */
+  knownUntil?: number;
 }
 
 export async function holdsAccounts(db: Db): Promise<boolean> {
   return (await db.selectFrom('users').select('id').limit(1).execute()).length > 0;
-}
-
-/** Whether the server still holds this town, or the log is its own and not older than the backup. */
-async function knowsDeletions(ctx: Context, archive: Db, logged: Set<string>): Promise<boolean> {
-  const entries = await logEntriesOf(archive);
-  return (
-    entries[0] === (await logEntriesOf(ctx.db))[0] || entries.every(entry => logged.has(entry))
-  );
 }
 
 /** Replaces the records, but takes back no deletion and no sign-out. Counts who has left since. */
@@ -86,13 +84,18 @@ export async function restoreBackup(
   }
   return withArchive(file, ctx.settings.DATA_DIR, async (archive, madeAt) => {
     const logged = await readDeletionLog(ctx.settings);
-    const knewDeletions = await knowsDeletions(ctx, archive.db, logged);
-    if (!knewDeletions && !withoutDeletionLog) {
+    const townMark = await townMarkOf(archive.db);
+    const holdsTown = townMark === (await townMarkOf(ctx.db));
+    const logFits = [townMark, ...(await deletedIn(archive.db))].every(entry => logged.has(entry));
+    if (!holdsTown && !logFits && !withoutDeletionLog) {
       throw new Error(
         `Accounts deleted after ${isoTime(madeAt)} would come back, since this town's current deletion log is not at ${deletionLogPath(ctx.settings)}. Copy it there from the old server. If it is lost, add --without-deletion-log. Nothing was changed.`,
       );
     }
-    const deleted = [...logged, ...(await deletedInBackupsBeside(file))];
+    const backups = await backupsBeside(file);
+    const deleted = [...logged, ...backups.flatMap(backup => backup.deleted)];
+    const times = [...writeTimesIn(logged, townMark), ...backups.map(backup => backup.madeAt)];
+    const lastKnown = times.reduce((latest, time) => Math.max(latest, time), madeAt);
 
     // Photos first and the records in one transaction, so that an interruption breaks nothing.
     const keys = await photoKeysIn(archive.db);
@@ -105,6 +108,6 @@ export async function restoreBackup(
     for (const key of keys) leftOver.delete(key);
     for (const key of leftOver)
       await Promise.all(PHOTO_SIZES.map(size => ctx.photos.remove(key, size)));
-    return { madeAt, photos, deletedAgain, knewDeletions };
+    return { madeAt, photos, deletedAgain, knownUntil: holdsTown ? undefined : lastKnown };
   });
 }

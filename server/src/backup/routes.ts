@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type { Api } from '../http/api';
 import { broadcastsMissed } from '../platform/bus';
 import { SettingError } from '../platform/settings';
@@ -12,7 +13,11 @@ const deletionToLog = signal<null>('backup.deletionToLog');
 export function registerBackup({ ctx, fastify }: Api): void {
   ctx.jobs.handle(backupRestored, () => ctx.transact(tx => tx.broadcast(broadcastsMissed, null)));
 
-  const updateLog = (): Promise<void> => updateDeletionLog(ctx.settings, ctx.db);
+  const inTurn = pLimit(1);
+  // An update that is still waiting will find this deletion too.
+  async function updateLog(): Promise<void> {
+    if (inTurn.pendingCount === 0) await inTurn(updateDeletionLog, ctx);
+  }
   ctx.events.on(accountDeleted, (_account, tx) => tx.broadcast(deletionToLog, null));
   ctx.bus.on(deletionToLog, updateLog);
   ctx.bus.on(broadcastsMissed, updateLog);

@@ -19,14 +19,14 @@ function printedProgress(): Progress {
   };
 }
 
-function describe({ madeAt, photos, deletedAgain, knewDeletions }: Restored): string {
+function describe({ madeAt, photos, deletedAgain, knownUntil }: Restored): string {
   const lines = [
     `Restored the backup of ${isoTime(madeAt)}. Photos: ${photos}.`,
     `Accounts deleted since then stay deleted: ${deletedAgain}.`,
   ];
-  if (!knewDeletions) {
+  if (knownUntil !== undefined) {
     lines.push(
-      'Accounts deleted after the newest backup in that folder are back. Tell your town, and remove them with "giveaway account delete".',
+      `Deletions are known up to ${isoTime(knownUntil)}. Unless the old server wrote to this very log until its end, accounts deleted later are back: tell your town, and remove them with "giveaway account delete".`,
     );
   }
   return lines.join('\n');
