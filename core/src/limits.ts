@@ -21,6 +21,7 @@ export const LIMITS = {
   clearOutPhotos: 25,
   activePosts: 20,
   offersPerPost: 3,
+  previewedOffers: 10,
   alerts: 10,
   alertPushesPerDay: 10,
   conversationStartsPerDay: 30,

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import type { ErrorCode } from '../errors';
+import { LIMITS } from '../limits';
 import {
   acknowledged,
   id,
@@ -86,9 +87,11 @@ export const newAlertSchema = alertFields.extend({
 });
 export type NewAlert = z.input<typeof newAlertSchema>;
 
-const previewQuery = feedQuerySchema
-  .pick({ geohash5: true, radiusKm: true, cursor: true })
-  .extend({ q: keywordsField });
+const previewQuery = feedQuerySchema.pick({ geohash5: true, radiusKm: true, cursor: true }).extend({
+  q: keywordsField,
+  /** For a page shorter than others. */
+  limit: z.coerce.number<number | string>().int().min(1).max(LIMITS.pageSize).optional(),
+});
 
 export const alertRoutes = {
   alerts: {
@@ -152,7 +155,7 @@ export const alertRoutes = {
     path: '/previews/wanted',
     access: 'neighbour',
     summary: 'Wanted posts nearby that ask for the thing titled `q`; never private alerts',
-    query: previewQuery,
+    query: previewQuery.extend({ groupId: id.optional() }),
     response: pageOf(postSchema),
   },
 } as const satisfies RouteTable;

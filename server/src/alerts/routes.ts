@@ -7,7 +7,8 @@ import { indexAlerts } from './alert-index';
 import { announcePost } from './announce';
 import { listExisting, listExistingPosts } from './existing';
 import { followPost, matchPost, moveAlerts } from './follow';
-import { dismissMatch, listAlerts, listMatches, showAlert } from './lists';
+import { listAlerts, showAlert } from './lists';
+import { dismissMatch, listMatches } from './matches';
 import { changeAlert, createAlert, deleteAlert, ownAlert, withFields } from './write';
 
 export async function registerAlerts({ ctx, route }: Api): Promise<void> {

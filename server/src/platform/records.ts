@@ -11,8 +11,9 @@ export function seqBefore(cursor: string | undefined): number {
 export function toPage<Row extends { seq: number }, Item>(
   rows: Row[],
   toItem: (row: Row) => Item,
+  size: number = LIMITS.pageSize,
 ): Page<Item> {
-  const shown = rows.slice(0, LIMITS.pageSize);
+  const shown = rows.slice(0, size);
   const last = rows.length > shown.length ? shown.at(-1) : undefined;
   return { items: shown.map(toItem), nextCursor: last ? String(last.seq) : null };
 }

@@ -3,6 +3,7 @@ import {
   boundsAround,
   centreOfGeohash,
   geohash5Of,
+  LIMITS,
   metresBetween,
   type Category,
   type Page,
@@ -13,14 +14,14 @@ import {
 } from '@giveaway/core';
 import { newestInCells } from '../db/newest-in-cells';
 import type { Neighbour } from '../http/viewer';
-import { PAGE_PROBE, seqBefore, toPage } from '../platform/records';
+import { seqBefore, toPage } from '../platform/records';
 import type { Scope } from '../platform/transaction';
 import { cellColumnFor, POST_GRIDS } from './place';
 import { listedPosts, toPost, type ShownPost } from './queries';
 
 /** The circle is three quarters of the box that is read, so this usually fills a page. */
 const FIRST_SCAN = 56;
-const LARGEST_SCAN = 1792;
+const LARGEST_SCAN = 3584;
 
 export interface NearbyQuery {
   viewerId: string;
@@ -30,6 +31,7 @@ export interface NearbyQuery {
   before: number;
   type?: PostType;
   category?: Category;
+  pageSize?: number;
 }
 
 /** The app knows only its fuzzed home, so that point's cell also means "from home". */
@@ -40,7 +42,10 @@ function centreFor({ home, approxHomeLat, approxHomeLng }: Neighbour, geohash5?:
 }
 
 /** Where a request looks: around home and within the person's radius, unless it says otherwise. */
-export function nearbyFor(viewer: Neighbour, query: Received<'feed', 'query'>): NearbyQuery {
+export function nearbyFor(
+  viewer: Neighbour,
+  query: Received<'feed', 'query'> & { limit?: number },
+): NearbyQuery {
   return {
     viewerId: viewer.id,
     centre: centreFor(viewer, query.geohash5),
@@ -48,6 +53,7 @@ export function nearbyFor(viewer: Neighbour, query: Received<'feed', 'query'>): 
     before: seqBefore(query.cursor),
     type: query.type,
     category: query.category,
+    pageSize: query.limit,
   };
 }
 
@@ -61,7 +67,7 @@ export async function* scanNearby(
   const column = type && category ? 'mediumCell' : cellColumnFor(radiusKm);
   const box = boundsAround(centre, metres);
   const cells = POST_GRIDS[column].cellsAround(centre, metres);
-  for (let count = FIRST_SCAN; ; count = Math.min(count * 2, LARGEST_SCAN)) {
+  for (let count = FIRST_SCAN; ; count = Math.min(count * 4, LARGEST_SCAN)) {
     const located = await newestInCells(scope, {
       column,
       cells,
@@ -82,18 +88,19 @@ export async function* scanNearby(
 /** A page of the candidates that the viewer may see and that `accepts` takes. */
 export async function pageOfCandidates(
   scope: Scope,
-  { viewerId, centre }: NearbyQuery,
+  { viewerId, centre, pageSize = LIMITS.pageSize }: NearbyQuery,
   candidates: AsyncIterable<number[]>,
   accepts: (post: ShownPost) => boolean = () => true,
 ): Promise<Page<Post>> {
   const now = scope.now();
+  const probe = pageSize + 1;
   const rows: ShownPost[] = [];
   for await (const batch of candidates) {
-    for (let start = 0; start < batch.length && rows.length < PAGE_PROBE; start += PAGE_PROBE) {
-      const visible = await listedPosts(scope, viewerId, batch.slice(start, start + PAGE_PROBE));
+    for (let start = 0; start < batch.length && rows.length < probe; start += probe) {
+      const visible = await listedPosts(scope, viewerId, batch.slice(start, start + probe));
       rows.push(...visible.filter(accepts));
     }
-    if (rows.length >= PAGE_PROBE) break;
+    if (rows.length >= probe) break;
   }
-  return toPage(rows, row => toPost(row, { id: viewerId, home: centre }, now));
+  return toPage(rows, row => toPost(row, { id: viewerId, home: centre }, now), pageSize);
 }

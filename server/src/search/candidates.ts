@@ -10,17 +10,17 @@ import { openNearby, openTermList, type PostList, type TermList } from './post-l
 
 /** Asking about one post costs as much as reading this many entries of a list in one go. */
 const ENTRIES_PER_PROBE = 25;
-/** After this many posts, better leads are worth their cost. */
-const MOST_TRIES = 1200;
-const FIRST_NARROWING = 96;
-const LARGEST_NARROWING = 768;
+/** After this many posts, a better plan is worth its cost. */
+const MOST_TRIES = 1000;
+const FIRST_NARROWING = 128;
+const LARGEST_NARROWING = 512;
 
 /** How to narrow the posts before the matcher reads them. */
 export interface Plan {
   /** Each is a list of hashed terms of which every result has at least one. */
   leads: number[][];
-  /** Leads that narrow the posts further, but are costly to find and to follow. */
-  betterLeads?: () => Promise<number[][]>;
+  /** A plan that narrows the posts further, but is costly to make and to follow. */
+  better?: () => Promise<Plan>;
   /** Holds for every result, as a condition on the table "posts". */
   condition: Condition;
   /** Holds for the title and description of every result. */
@@ -70,37 +70,25 @@ async function narrow(
     .sort((one, other) => other - one);
 }
 
-/** Batches of `seq`, newest first, that hold every post in the circle that has all the leads. */
-async function* scanLeads(
-  scope: Scope,
-  nearby: NearbyQuery,
-  { leads, betterLeads }: Pick<Plan, 'leads' | 'betterLeads'>,
-): AsyncGenerator<number[]> {
-  const { walked, crossed } = await chooseLists(scope, nearby, leads);
-  let tried = 0;
-  for await (let batch of walked.batches) {
-    const before = batch.at(-1);
-    for (const list of crossed) batch = await list.within(batch);
-    tried += batch.length;
-    yield batch;
-    if (betterLeads && before && tried > MOST_TRIES) {
-      return yield* scanLeads(scope, { ...nearby, before }, { leads: await betterLeads() });
-    }
-  }
-}
-
 /** The `seq` of the posts in the circle that fit the plan, newest first, in batches of bounded cost. */
 export async function* scanPlan(
   scope: Scope,
   nearby: NearbyQuery,
   plan: Plan,
 ): AsyncGenerator<number[]> {
-  let count = FIRST_NARROWING;
-  for await (const batch of scanLeads(scope, nearby, plan)) {
+  const { walked, crossed } = await chooseLists(scope, nearby, plan.leads);
+  let [count, tried] = [FIRST_NARROWING, 0];
+  for await (let batch of walked.batches) {
+    const before = batch.at(-1);
+    for (const list of crossed) batch = await list.within(batch);
+    tried += batch.length;
     while (batch.length > 0) {
       yield await narrow(scope, nearby, plan, batch.splice(0, count));
       count = Math.min(count * 2, LARGEST_NARROWING);
       await letOthersRun();
+    }
+    if (plan.better && before && tried > MOST_TRIES) {
+      return yield* scanPlan(scope, { ...nearby, before }, await plan.better());
     }
   }
 }

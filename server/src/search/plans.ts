@@ -66,19 +66,17 @@ export async function loosePlanFor(
     }
   }
   if (accidents.length === keywords.length) leads.unshift(accidents.flat());
-  if (keywords.length <= MOST_KEYWORDS) {
+  const isFirstTry = accidents.length < keywords.length && mostHolders < MOST_HOLDERS;
+  // Among the newest posts, `mayMatch` leaves too few for this to pay.
+  if (keywords.length <= MOST_KEYWORDS && !(isFirstTry && leads.length === 0)) {
     conditions.push(sql`not ${allOf(keywords.map(keyword => hasKeyword(scope, keyword)))}`);
   }
   const mayMatch = (text: string): boolean => {
     const folded = fold(text);
     return keywords.some(keyword => folded.includes(keyword.needle));
   };
-  const betterLeads =
-    accidents.length < keywords.length && mostHolders < MOST_HOLDERS
-      ? async (): Promise<number[][]> =>
-          (await loosePlanFor(scope, nearby, query, MOST_HOLDERS)).leads
-      : undefined;
-  return { leads, betterLeads, condition: allOf(conditions), mayMatch };
+  const better = (): Promise<Plan> => loosePlanFor(scope, nearby, query, MOST_HOLDERS);
+  return { leads, condition: allOf(conditions), mayMatch, ...(isFirstTry && { better }) };
 }
 
 export function planForAnyOf(scope: Scope, terms: Term[]): Plan {

@@ -4,7 +4,7 @@ import type { Scope } from '../platform/transaction';
 import { scanNearby, type NearbyQuery } from '../posts/nearby';
 import { POST_GRIDS } from '../posts/place';
 
-const FIRST_SCAN = 128;
+const FIRST_SCAN = 256;
 /** A range of `seq` stops growing once it holds this many entries. */
 const LARGEST_SCAN = 4096;
 

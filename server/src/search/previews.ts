@@ -1,5 +1,6 @@
 import { isOffer, type Page, type Post } from '@giveaway/core';
 import { isFiller, isOnlyFiller, suggestKeywords } from '@giveaway/core/words';
+import { sql } from 'kysely';
 import type { Scope } from '../platform/transaction';
 import { pageOfCandidates, type NearbyQuery } from '../posts/nearby';
 import { scanPlan } from './candidates';
@@ -27,12 +28,14 @@ export async function offersFor(
 export async function wantedFor(
   scope: Scope,
   around: NearbyQuery,
-  title: string,
+  { q: title, groupId }: { q: string; groupId?: string },
 ): Promise<Page<Post>> {
   const nearby = { ...around, type: 'wanted' } as const;
   const offer = readText(title);
   const terms = [...offer.terms.keys()].filter(term => !isFiller(term));
-  const candidates = scanPlan(scope, nearby, planForAnyOf(scope, terms));
+  const plan = planForAnyOf(scope, terms);
+  if (groupId) plan.condition = sql`posts."groupId" = ${groupId} and ${plan.condition}`;
+  const candidates = scanPlan(scope, nearby, plan);
   return pageOfCandidates(scope, nearby, candidates, post => {
     const keywords = suggestKeywords(post.title).join(' ');
     if (keywords === '' || post.ownerId === nearby.viewerId) return false;

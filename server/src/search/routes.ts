@@ -7,7 +7,7 @@ import { keepIndexCurrent, REINDEX_BATCH } from './rebuild';
 
 export async function registerSearch({ ctx, route }: Api): Promise<void> {
   route('previewOffers', ({ viewer, query }) => offersFor(ctx, nearbyFor(viewer, query), query.q));
-  route('previewWanted', ({ viewer, query }) => wantedFor(ctx, nearbyFor(viewer, query), query.q));
+  route('previewWanted', ({ viewer, query }) => wantedFor(ctx, nearbyFor(viewer, query), query));
 
   ctx.events.on(postChanged, followPost);
   await keepIndexCurrent(ctx, 'posts', async (tx, afterSeq) => {

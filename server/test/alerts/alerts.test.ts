@@ -176,3 +176,23 @@ describe('the alert of a Wanted post', () => {
     expect(await matchTitles()).toEqual(['New bike', 'Missed bike']);
   });
 });
+
+it('pages through matches past a whole page that a block hides', async () => {
+  const { town, seeker, watch } = await openWithPair();
+  await watch({ keywords: 'bike', types: ['repair'] });
+  const shown: string[] = [];
+  for (const blocked of [false, true, true, false]) {
+    const owner = await town.signUp();
+    for (let count = 0; count < 17; count++) {
+      const { id } = await owner.post({ title: 'Bike', type: 'repair', photoKeys: [] });
+      await town.settle();
+      if (!blocked) shown.unshift(id);
+    }
+    if (blocked) await seeker.call('blockUser', { params: { userId: owner.id } });
+  }
+  const first = await seeker.call('matches');
+  const second = await seeker.call('matches', { query: { cursor: first.nextCursor } });
+  expect([...first.items, ...second.items].map(match => match.post.id)).toEqual(shown);
+  expect([first.items.length, second.nextCursor]).toEqual([30, null]);
+  expect((await seeker.call('matches', { query: { alertId: randomUUID() } })).items).toEqual([]);
+});

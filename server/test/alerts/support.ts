@@ -59,7 +59,7 @@ export async function setPost(town, id: string, changes) {
   });
 }
 
-export async function groupOf(town, member: Client) {
+export async function groupOf(town, ...members: Client[]) {
   const { db } = town.ctx;
   const id = randomUUID();
   await db
@@ -68,7 +68,9 @@ export async function groupOf(town, member: Client) {
     .execute();
   await db
     .insertInto('memberships')
-    .values({ groupId: id, userId: member.id, status: 'member', createdAt: 0 })
+    .values(
+      members.map(member => ({ groupId: id, userId: member.id, status: 'member', createdAt: 0 })),
+    )
     .execute();
   return id;
 }

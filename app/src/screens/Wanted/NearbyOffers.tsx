@@ -1,4 +1,4 @@
-import { keywordRefusal, keywordsField, geohash5Of, type Point } from '@giveaway/core';
+import { keywordRefusal, keywordsField, geohash5Of, LIMITS, type Point } from '@giveaway/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
@@ -32,7 +32,14 @@ export function NearbyOffers({
   const enabled = !keywordRefusal(q) && keywordsField.safeParse(q).success;
   const offers = useApiQuery(
     'previewOffers',
-    { query: { q, radiusKm, geohash5: place ? geohash5Of(place) : undefined } },
+    {
+      query: {
+        q,
+        limit: LIMITS.previewedOffers,
+        radiusKm,
+        geohash5: place ? geohash5Of(place) : undefined,
+      },
+    },
     { enabled, keepPrevious: true, gcTime: 0 },
   ).data?.items;
   if (!enabled || !offers) return null;

@@ -6,7 +6,6 @@ import { useDebounced } from '../../libs/hooks/useDebounced';
 import { useT } from '../../libs/i18n';
 import { makeStyles, radius, space } from '../../libs/theme';
 import { useApiQuery } from '../../services/api';
-import { useMe } from '../../stores/session.store';
 
 interface WaitingNeighboursProps {
   title: string;
@@ -22,21 +21,18 @@ export function WaitingNeighbours(props: WaitingNeighboursProps): ReactElement |
   const { groupId, value, onChange } = props;
   const t = useT();
   const styles = useStyles();
-  const me = useMe();
   const q = useDebounced(props.title.trim());
   const length = visibleLength(q);
   const enabled = length >= LIMITS.title.min && length <= LIMITS.title.max;
   const found = useApiQuery(
     'previewWanted',
-    { query: { q } },
+    // Only a Wanted post from the same group shows that its owner may see a group's offer.
+    { query: { q, groupId: groupId ?? undefined, limit: LIMITS.offersPerPost } },
     { enabled, keepPrevious: true, gcTime: 0 },
   );
-  // Only a Wanted post from the same group shows that its owner may see a group's offer.
-  const mayGetIt = (post: Post): boolean =>
-    post.ownerId !== me.id && (!groupId || post.groupId === groupId);
-  const waiting = (enabled ? (found.data?.items ?? []) : [])
-    .filter(mayGetIt)
-    .slice(0, LIMITS.offersPerPost);
+  // While a new answer loads, the one before may be for another audience.
+  const mayGetIt = (post: Post): boolean => !groupId || post.groupId === groupId;
+  const waiting = enabled ? (found.data?.items ?? []).filter(mayGetIt) : [];
 
   // A choice that a changed title has taken off the screen must not be sent unseen.
   const settled = !enabled || (found.isSuccess && !found.isPlaceholderData);
