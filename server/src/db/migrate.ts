@@ -15,6 +15,7 @@ import { createTrust } from './migrations/12-trust';
 import { indexPostsByKind } from './migrations/13-posts-by-kind';
 import { createRates } from './migrations/14-rates';
 import { separateQuestions } from './migrations/15-alert-questions';
+import { createTurnstile } from './migrations/16-turnstile';
 
 /** A released migration never changes; add a new one below it. */
 const steps = {
@@ -33,6 +34,7 @@ const steps = {
   '13-posts-by-kind': indexPostsByKind,
   '14-rates': createRates,
   '15-alert-questions': separateQuestions,
+  '16-turnstile': createTurnstile,
 };
 
 export async function migrate<Tables>(db: Kysely<Tables>, engine: Engine): Promise<void> {

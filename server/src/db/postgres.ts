@@ -7,6 +7,7 @@ import type { Database, Db, Tables } from './database';
 import { PLAN_ONCE_MARK } from './plan-once';
 
 const CHANNEL = 'giveaway';
+const ATTEMPTS_BESIDE_OTHERS = 3;
 const MAX_ATTEMPTS = 30;
 const RECONNECT_MS = 500;
 /** Each takes memory in every connection. */
@@ -21,7 +22,16 @@ pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 async function retryConflicts<Result>(db: Db, work: (db: Db) => Promise<Result>): Promise<Result> {
   for (let attempt = 1; ; attempt++) {
     try {
-      return await db.transaction().setIsolationLevel('serializable').execute(work);
+      return await db
+        .transaction()
+        .setIsolationLevel('serializable')
+        .execute(async tx => {
+          // A long transaction would lose to short ones for ever, so in the end it runs alone. Unlike
+          // an advisory lock, this one comes before the transaction's snapshot.
+          const mode = attempt > ATTEMPTS_BESIDE_OTHERS ? 'exclusive' : 'row share';
+          await sql`lock table turnstile in ${sql.raw(mode)} mode`.execute(tx);
+          return work(tx);
+        });
     } catch (error) {
       const conflicted =
         error instanceof pg.DatabaseError && CONFLICT_CODES.includes(error.code ?? '');

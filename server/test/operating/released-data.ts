@@ -49,7 +49,9 @@ export async function releasedTown() {
     ? openPostgres(env.DATABASE_URL, pino())
     : openSqlite(sqliteFileIn(env.DATA_DIR));
   await migrateToRelease(town);
-  await town.serially(db => copyTables(archive, { db, engine: town.engine }, () => {}));
+  await town.db
+    .transaction()
+    .execute(db => copyTables(archive, { db, engine: town.engine }, () => {}));
   const keys = await photoKeysIn(archive.db);
   await copyPhotos(keys, photosIn(archive), diskPhotoStore(env.DATA_DIR), () => {});
   await Promise.all([archive.close(), town.close()]);
