@@ -100,6 +100,8 @@ test('on a small phone the Report sheet scrolls, and typed text is not lost unas
   for (const name of ['Send report', 'Close'])
     await expect(button(page.getByRole('dialog'), name)).toBeInViewport();
   await page.keyboard.press('Escape');
+  await button(page, 'Keep editing').waitFor();
+  await expectAccessible(page);
   await button(page, 'Keep editing').click();
   await expect(page.getByLabel('Tell us more')).toHaveValue('Asks for money');
   await button(page.getByRole('dialog', { name: 'Report post' }), 'Close').click();

@@ -35,6 +35,22 @@ test('zoomed in, a reserved post can be read and handed over', async ({ town, op
   await expect(button(page, 'Send rating')).toBeVisible();
 });
 
+test('a sheet stays open when the window shrinks, as it does for a keyboard', async ({
+  town,
+  openApp,
+}) => {
+  const [ada, ben] = [await town.signUp(), await town.signUp()];
+  const chair = await ada.post();
+  await ask(ben, chair.id);
+  await ada.call('reservePost', { params: chair, body: { userId: ben.id } });
+  const page = await openApp(ada, `/posts/${chair.id}`);
+  await button(page, 'Mark handed over').click();
+  await page.setViewportSize({ width: 390, height: 420 });
+  await expectAccessible(page);
+  await button(page.getByRole('dialog'), 'Mark handed over').click();
+  await expect(button(page, 'Send rating')).toBeVisible();
+});
+
 test('an arrow leads to the tabs that a narrow screen cuts off', async ({ town, openApp }) => {
   const page = await openApp(await town.signUp(), '/my-posts', {
     locale: 'de-DE',

@@ -17,7 +17,12 @@ function answer(agreed: boolean): void {
 
 export function confirm(question: Question): Promise<boolean> {
   answer(false);
-  return new Promise(resolve => useOpenQuestion.setState({ ...question, resolve }, true));
+  // A sheet under another loses its role in react-native-web, but stays readable and modal.
+  const covered = document.querySelectorAll('[aria-modal]');
+  covered.forEach(sheet => sheet.setAttribute('aria-hidden', 'true'));
+  return new Promise<boolean>(resolve =>
+    useOpenQuestion.setState({ ...question, resolve }, true),
+  ).finally(() => covered.forEach(sheet => sheet.removeAttribute('aria-hidden')));
 }
 
 export function ConfirmHost(): ReactElement | null {

@@ -44,8 +44,10 @@ function PostDetail({ post }: { post: Post }): ReactElement {
   const heroHeight = post.photoKeys.length > 0 ? Math.round(photoHeight) : HEIGHT_WITHOUT_PHOTO;
   const [pastHero, setPastHero] = useState(false);
   const actions = post.status !== 'hidden' && <MainAction post={post} mine={mine} />;
+  // Decided once: a browser's keyboard shrinks the window, and moving the steps closes their sheet.
+  const [cramped] = useState(useIsCramped());
   // The steps of a handover take several lines, and would leave none for the post.
-  const pinned = !useIsCramped() || (!mine && post.reservedForId === null);
+  const pinned = !cramped || (!mine && post.reservedForId === null);
 
   return (
     <Screen footer={pinned && actions}>
