@@ -21,7 +21,7 @@ import { listedPosts, toPost, type ShownPost } from './queries';
 
 /** The circle is three quarters of the box that is read, so this usually fills a page. */
 const FIRST_SCAN = 56;
-const LARGEST_SCAN = 3584;
+const LARGEST_SCAN = 1024;
 
 export interface NearbyQuery {
   viewerId: string;
@@ -67,7 +67,7 @@ export async function* scanNearby(
   const column = type && category ? 'mediumCell' : cellColumnFor(radiusKm);
   const box = boundsAround(centre, metres);
   const cells = POST_GRIDS[column].cellsAround(centre, metres);
-  for (let count = FIRST_SCAN; ; count = Math.min(count * 4, LARGEST_SCAN)) {
+  for (let count = FIRST_SCAN; ; count = Math.min(count * 3, LARGEST_SCAN)) {
     const located = await newestInCells(scope, {
       column,
       cells,

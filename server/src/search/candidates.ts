@@ -11,7 +11,7 @@ import { openNearby, openTermList, type PostList, type TermList } from './post-l
 /** Asking about one post costs as much as reading this many entries of a list in one go. */
 const ENTRIES_PER_PROBE = 25;
 /** After this many posts, a better plan is worth its cost. */
-const MOST_TRIES = 1000;
+const MOST_TRIES = 2500;
 const FIRST_NARROWING = 128;
 const LARGEST_NARROWING = 512;
 

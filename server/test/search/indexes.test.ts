@@ -33,25 +33,29 @@ async function townWithPosts(centre, drafts) {
   const town = await openTown();
   const [owner, viewer] = [await town.signUp(), await town.signUp({ home: centre })];
   const posts = await town.ctx.transact(async tx => {
-    const rows = await tx.db
-      .insertInto('posts')
-      .values(
-        drafts.map(({ place, ...draft }) => ({
-          category: 'other',
-          ...draft,
-          ...placeColumns(place, () => 0.5),
-          id: randomUUID(),
-          ownerId: owner.id,
-          photoKeys: '[]',
-          status: 'active',
-          listed: 1,
-          createdAt: tx.now(),
-          editedAt: tx.now(),
-          expiresAt: tx.now() + 1e9,
-        })),
-      )
-      .returningAll()
-      .execute();
+    const insert = some =>
+      tx.db
+        .insertInto('posts')
+        .values(
+          some.map(({ place, ...draft }) => ({
+            category: 'other',
+            ...draft,
+            ...placeColumns(place, () => 0.5),
+            id: randomUUID(),
+            ownerId: owner.id,
+            photoKeys: '[]',
+            status: 'active',
+            listed: 1,
+            createdAt: tx.now(),
+            editedAt: tx.now(),
+            expiresAt: tx.now() + 1e9,
+          })),
+        )
+        .returningAll()
+        .execute();
+    const rows = [];
+    for (let at = 0; at < drafts.length; at += 1000)
+      rows.push(...(await insert(drafts.slice(at, at + 1000))));
     for (const after of rows) await tx.emit(postChanged, { after });
     return rows.sort((one, other) => other.seq - one.seq);
   });
@@ -113,13 +117,13 @@ it('searches exactly what a plain scan finds, and never less than the plain rule
 it('finds old and rare results behind long lists of common words', async () => {
   const consonants = [...'bdfghklmnprstw'];
   const holders = consonants.flatMap(one => consonants.map(other => `${one}aqxa${other}um`));
-  const places = fc.sample(around(TOWN_CENTRE), { seed: SEED, numRuns: 1500 });
+  const places = fc.sample(around(TOWN_CENTRE), { seed: SEED, numRuns: 3200 });
   const drafts = places.map((place, index) => ({
     place,
     type: index % 3 ? 'give' : 'lend',
     category: index % 7 ? 'other' : 'garden',
     title: index % 97 ? ['Blue vase', 'Oak shelves'][index % 2] : 'Blue shelf',
-    // The newest 1,400 hold "qx" too seldom to fill a page.
+    // The newest 3,100 hold "qx" too seldom to fill a page.
     description:
       index < 98 ? `${holders[index]} ${holders[index + 98]}` : index % 200 ? '' : 'aqxa',
   }));
