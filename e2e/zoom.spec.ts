@@ -1,6 +1,7 @@
 import { ask } from '../server/test/support/chat';
 import { expect, expectAccessible, test } from './support';
 import { button, shown } from './support/posting';
+import { alertKeywords, fillAlerts } from './support/wanted';
 
 const LAPTOP_AT_200_PERCENT = { viewport: { width: 640, height: 400 } };
 
@@ -49,6 +50,39 @@ test('a sheet stays open when the window shrinks, as it does for a keyboard', as
   await expectAccessible(page);
   await button(page.getByRole('dialog'), 'Mark handed over').click();
   await expect(button(page, 'Send rating')).toBeVisible();
+});
+
+test('turning a tablet lays the grid out anew, and keeps the search and its sheet', async ({
+  town,
+  openApp,
+}) => {
+  const [ada, ben] = [await town.signUp(), await town.signUp()];
+  for (let number = 1; number <= 6; number++) await ada.post({ title: `Chair ${number}` });
+  await fillAlerts(ben);
+  const [upright, sideways] = [
+    { width: 600, height: 960 },
+    { width: 960, height: 600 },
+  ];
+  const page = await openApp(ben, '/', { viewport: upright });
+  const cardsInFirstRow = () =>
+    button(page, /^Chair \d,/).evaluateAll(cards => {
+      const tops = cards.map(card => Math.round(card.getBoundingClientRect().top));
+      return tops.filter(top => top === Math.min(...tops)).length;
+    });
+  await page.getByRole('searchbox').fill('chair');
+  await expect.poll(cardsInFirstRow).toBe(2);
+
+  await page.setViewportSize(sideways);
+  await expect.poll(cardsInFirstRow).toBe(4);
+  await expect(page.getByRole('searchbox')).toBeFocused();
+
+  await button(page, /“chair”/).click();
+  await page.getByRole('radio', { name: /^lamp/ }).click();
+  await page.setViewportSize(upright);
+  await button(page, 'Replace this alert').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect.poll(cardsInFirstRow).toBe(2);
+  expect(await alertKeywords(ben)).toContain('chair');
 });
 
 test('an arrow leads to the tabs that a narrow screen cuts off', async ({ town, openApp }) => {

@@ -46,7 +46,6 @@ export function PagedList<Item extends object>(props: PagedListProps<Item>): Rea
   return (
     <View style={columns ? styles.grid : styles.list}>
       <FlashList
-        key={columns}
         ref={scroller}
         data={list.items}
         numColumns={columns}
