@@ -38,7 +38,13 @@ test('text, a photo and the exact spot arrive live, and reading clears the count
   const chooser = giver.waitForEvent('filechooser');
   await giver.getByRole('button', { name: 'Choose from gallery' }).click();
   await (await chooser).setFiles({ name: 'a.jpg', mimeType: 'image/jpeg', buffer: await jpeg() });
-  await expect(asker.getByRole('button', { name: 'Enlarge photo' })).toBeVisible();
+  await asker.getByRole('button', { name: 'Enlarge photo' }).click();
+  const enlarged = asker.getByRole('dialog');
+  await expect
+    .poll(() => enlarged.getByRole('img', { name: 'Photo' }).boundingBox())
+    .toMatchObject(asker.viewportSize());
+  await expectAccessible(asker);
+  await enlarged.getByRole('button', { name: 'Close' }).click();
 
   await expect(asker.getByRole('button', { name: 'Share the exact spot' })).toHaveCount(0);
   await giver.getByRole('button', { name: 'Share the exact spot' }).click();

@@ -17,6 +17,7 @@ export { InlineError } from './InlineError';
 export { NameAndAge } from './NameAndAge';
 export { PagedList } from './PagedList';
 export { Photo } from './Photo';
+export { PhotoStage } from './PhotoStage';
 export { PostGrid } from './PostGrid';
 export { categoryIcons, typeIcons } from './postIcons';
 export { PostThumb } from './PostThumb';

@@ -2,7 +2,16 @@ import type { Message, Point } from '@giveaway/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Card, Photo, PostThumb, RowCard, Sheet, Text, Touchable } from '../../components';
+import {
+  Button,
+  Card,
+  Photo,
+  PhotoStage,
+  PostThumb,
+  RowCard,
+  Text,
+  Touchable,
+} from '../../components';
 import { AreaMap } from '../../components/map';
 import { formatDistance } from '../../libs/format';
 import { useT } from '../../libs/i18n';
@@ -22,9 +31,11 @@ function ChatPhoto({ photoKey }: { photoKey: string }): ReactElement {
       <Touchable aria-label={t('chat.enlarge')} onPress={() => setEnlarged(true)}>
         <Photo photoKey={photoKey} thumb style={styles.thumb} />
       </Touchable>
-      <Sheet visible={enlarged} title={title} onClose={() => setEnlarged(false)}>
-        <Photo photoKey={photoKey} label={title} fit="contain" style={styles.large} />
-      </Sheet>
+      {enlarged && (
+        <PhotoStage label={title} onClose={() => setEnlarged(false)}>
+          <Photo photoKey={photoKey} label={title} fit="contain" style={StyleSheet.absoluteFill} />
+        </PhotoStage>
+      )}
     </>
   );
 }
@@ -74,5 +85,4 @@ export function attachmentOf({ kind, photoKey, pin, refId }: Message): ReactElem
 
 const styles = StyleSheet.create({
   thumb: { width: PHOTO_SIDE, height: PHOTO_SIDE, borderRadius: radius.card },
-  large: { width: '100%', aspectRatio: 3 / 4 },
 });

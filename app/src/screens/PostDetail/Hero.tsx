@@ -1,8 +1,8 @@
 import type { Post } from '@giveaway/core';
 import { useState, type ReactElement } from 'react';
-import { Modal, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton, PostThumb } from '../../components';
+import { IconButton, PhotoStage, PostThumb } from '../../components';
 import { useT } from '../../libs/i18n';
 import { makeStyles, radius, size, space } from '../../libs/theme';
 import { Gallery } from './Gallery';
@@ -26,31 +26,21 @@ export function Hero({ post, height }: { post: Post; height: number }): ReactEle
   const photos = { post, index, onIndex: setChosen };
   const width = Math.min(screen.width - insets.left - insets.right, size.readable);
   const fit = width / height > WIDEST_CROP ? 'contain' : 'cover';
-  const overPhoto = { fill: 'scrim', color: 'onScrim' } as const;
-  const close = (): void => setEnlarged(false);
   return (
     <View style={styles.hero}>
       <Gallery {...photos} fit={fit} width={width} height={height} />
       <IconButton
-        {...overPhoto}
         icon="arrow-expand"
+        fill="scrim"
+        color="onScrim"
         label={t('post.enlarge')}
         onPress={() => setEnlarged(true)}
         style={styles.enlarge}
       />
       {enlarged && (
-        <Modal statusBarTranslucent aria-label={post.title} onRequestClose={close}>
-          <View style={styles.stage}>
-            <Gallery {...photos} fit="contain" width={screen.width} height={screen.height} />
-            <IconButton
-              {...overPhoto}
-              icon="close"
-              label={t('common.close')}
-              onPress={close}
-              style={[styles.close, { top: insets.top + space.sm }]}
-            />
-          </View>
-        </Modal>
+        <PhotoStage label={post.title} onClose={() => setEnlarged(false)}>
+          <Gallery {...photos} fit="contain" width={screen.width} height={screen.height} />
+        </PhotoStage>
       )}
     </View>
   );
@@ -60,6 +50,4 @@ const useStyles = makeStyles(colors => ({
   hero: { backgroundColor: colors.card },
   tile: { width: '100%', borderRadius: 0 },
   enlarge: { position: 'absolute', right: space.sm, bottom: radius.sheet + space.sm },
-  stage: { flex: 1, backgroundColor: colors.onAccentFill },
-  close: { position: 'absolute', right: space.sm },
 }));
