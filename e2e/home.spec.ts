@@ -1,5 +1,6 @@
 import { gzipSync } from 'node:zlib';
 import { expect, expectAccessible, test } from './support';
+import { listenAt } from './support/wanted';
 
 const card = (page, title) => page.getByRole('button', { name: new RegExp(`^${title},`) });
 
@@ -78,4 +79,23 @@ test('Home needs at most 450 KB of gzipped script', async ({ town, openApp }) =>
   }
   expect(bytes).toBeGreaterThan(0);
   expect(bytes).toBeLessThanOrEqual(450_000);
+});
+
+test('a post that arrives at the top pushes the rows below it down', async ({ town, openApp }) => {
+  const [ada, ben] = [await town.signUp(), await town.signUp()];
+  await ada.post({ title: 'Oak bookcase with five shelves and glass doors' });
+  await ada.post({ title: 'Rug' });
+  await ben.call('createAlert', { body: { keywords: 'kettle' } });
+  const page = await openApp(ben, '/api/health');
+  await listenAt(page, '/');
+  await card(page, 'Rug').waitFor();
+
+  await ada.post({ title: 'Kettle of steel that whistles when the water boils' });
+  const [newest, oldest] = [card(page, 'Kettle.*'), card(page, 'Oak.*')];
+  await expect
+    .poll(async () => {
+      const [above, below] = [await newest.boundingBox(), await oldest.boundingBox()];
+      return below.y - above.y - above.height;
+    })
+    .toBe(16);
 });

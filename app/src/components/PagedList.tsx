@@ -17,8 +17,8 @@ export interface PagedListProps<Item> {
   footer?: ReactNode;
   /** Needed for items without an `id`. */
   keyOf?: (item: Item) => string;
-  /** Makes it a grid, whose cells bring their own padding. */
-  columns?: number;
+  /** For the rows of a grid, which bring their own padding. */
+  wide?: boolean;
 }
 
 function ownId(item: object, index: number): string {
@@ -27,7 +27,7 @@ function ownId(item: object, index: number): string {
 
 /** A list with endless scroll, pull to refresh, and its loading, empty and error states. */
 export function PagedList<Item extends object>(props: PagedListProps<Item>): ReactElement {
-  const { list, renderItem, empty, header, footer, keyOf = ownId, columns } = props;
+  const { list, renderItem, empty, header, footer, keyOf = ownId, wide } = props;
   const t = useT();
   const [refreshing, setRefreshing] = useState(false);
   const scroller = useRef<FlashListRef<Item>>(null);
@@ -44,14 +44,13 @@ export function PagedList<Item extends object>(props: PagedListProps<Item>): Rea
   }
 
   return (
-    <View style={columns ? styles.grid : styles.list}>
+    <View style={wide ? styles.grid : styles.list}>
       <FlashList
         ref={scroller}
         data={list.items}
-        numColumns={columns}
         keyExtractor={keyOf}
         renderItem={({ item }) =>
-          columns ? renderItem(item) : <View style={styles.row}>{renderItem(item)}</View>
+          wide ? renderItem(item) : <View style={styles.row}>{renderItem(item)}</View>
         }
         // New posts arrive at the top and must be seen, not scrolled past.
         maintainVisibleContentPosition={{ disabled: true }}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { InlineError, Section, ShowMore, Text } from '../../components';
-import { renderGridCard, useGridColumns } from '../../components/PostGrid';
+import { PostGridRow, useGridRows } from '../../components/PostGrid';
 import { useT } from '../../libs/i18n';
 import { space } from '../../libs/theme';
 import { useApiList } from '../../services/api';
@@ -15,17 +15,15 @@ export function LooseMatches({
   filters: Filters;
 }): ReactElement {
   const t = useT();
-  const columns = useGridColumns();
   const loose = useApiList('feed', { query: { ...filters, q: keywords, loose: true } });
-  if (loose.items.length === 0) return <InlineError error={loose.error} />;
+  const rows = useGridRows(loose.items);
+  if (rows.length === 0) return <InlineError error={loose.error} />;
   return (
     <Section title={t('home.loose')}>
       <Text variant="secondary">{t('home.looseHint', { keywords })}</Text>
       <View style={styles.grid}>
-        {loose.items.map(post => (
-          <View key={post.id} style={{ width: `${100 / columns}%` }}>
-            {renderGridCard(post)}
-          </View>
+        {rows.map(row => (
+          <PostGridRow key={row.id} row={row} />
         ))}
       </View>
       <ShowMore list={loose} />
@@ -34,5 +32,5 @@ export function LooseMatches({
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -space.sm },
+  grid: { marginHorizontal: -space.sm },
 });
