@@ -5,6 +5,14 @@ import { alertKeywords, fillAlerts } from './support/wanted';
 
 const LAPTOP_AT_200_PERCENT = { viewport: { width: 640, height: 400 } };
 
+async function reservedChair(town) {
+  const [ada, ben] = [await town.signUp(), await town.signUp()];
+  const chair = await ada.post();
+  await ask(ben, chair.id);
+  await ada.call('reservePost', { params: chair, body: { userId: ben.id } });
+  return { ada, chair };
+}
+
 test('zoomed in, Home folds its filters away unless one is on', async ({ town, openApp }) => {
   const ada = await town.signUp();
   await ada.post({ title: 'Kitchen table' });
@@ -24,10 +32,7 @@ test('zoomed in, Home folds its filters away unless one is on', async ({ town, o
 });
 
 test('zoomed in, a reserved post can be read and handed over', async ({ town, openApp }) => {
-  const [ada, ben] = [await town.signUp(), await town.signUp()];
-  const chair = await ada.post();
-  await ask(ben, chair.id);
-  await ada.call('reservePost', { params: chair, body: { userId: ben.id } });
+  const { ada, chair } = await reservedChair(town);
   const page = await openApp(ada, `/posts/${chair.id}`, LAPTOP_AT_200_PERCENT);
   await button(page, 'Replies (1)').waitFor();
   await expect(page.getByRole('heading', { name: 'Wooden chair' })).toBeInViewport({ ratio: 1 });
@@ -40,10 +45,7 @@ test('a sheet stays open when the window shrinks, as it does for a keyboard', as
   town,
   openApp,
 }) => {
-  const [ada, ben] = [await town.signUp(), await town.signUp()];
-  const chair = await ada.post();
-  await ask(ben, chair.id);
-  await ada.call('reservePost', { params: chair, body: { userId: ben.id } });
+  const { ada, chair } = await reservedChair(town);
   const page = await openApp(ada, `/posts/${chair.id}`);
   await button(page, 'Mark handed over').click();
   await page.setViewportSize({ width: 390, height: 420 });
